@@ -1,0 +1,6 @@
+/** Each operation rejects while the keychain is locked. */
+export type SecureStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  deleteItem: (key: string) => Promise<void>;
+};

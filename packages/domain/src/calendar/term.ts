@@ -1,0 +1,29 @@
+import { Type } from 'typebox';
+
+import type { LocalDate } from '../time.ts';
+
+/** In chronological order within an academic year. */
+export const TERMS = [
+  'spring_A',
+  'spring_B',
+  'spring_C',
+  'summer_break',
+  'fall_A',
+  'fall_B',
+  'fall_C',
+  'spring_break',
+] as const;
+
+export const TermSchema = Type.Enum(TERMS);
+export type Term = (typeof TERMS)[number];
+
+/** The six terms that are not breaks. */
+export const MODULES = TERMS.filter((term) => term !== 'summer_break' && term !== 'spring_break');
+
+export type AcademicTerm = { academicYear: number; term: Term };
+
+/** The academic year starts on 1 April. */
+export function getAcademicYear(date: LocalDate): number {
+  const year = Number(date.slice(0, 4));
+  return date.slice(5) < '04-01' ? year - 1 : year;
+}
