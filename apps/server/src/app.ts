@@ -1,0 +1,50 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import type { Instant } from '@campus/domain/time';
+
+import type { Database } from './database/database.ts';
+import type { Environment } from './environment.ts';
+import { handleError, handleNotFound } from './http/handle-error.ts';
+
+export type AppOptions = {
+  database: Database;
+  environment: Environment;
+  getNow?: () => Instant;
+  logStream?: { write: (line: string) => void };
+};
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const BODY_LIMIT_BYTES = 1024;
+
+/** The caller starts the app with `listen`, and destroys `database` after `close`. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { environment, logStream = process.stdout } = options;
+  const app = Fastify({
+    logger: { level: environment.LOG_LEVEL, stream: logStream },
+    // Fastify's request log holds the client address and the query string.
+    disableRequestLogging: true,
+    trustProxy: environment.TRUSTED_PROXIES ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: BODY_LIMIT_BYTES,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+
+  await app.register(cors, { origin: '*', methods: ['GET', 'HEAD'], exposedHeaders: ['etag'] });
+  await app.register(rateLimit, { max: environment.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Campus API', version: '1.0.0' } },
+  });
+
+  app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>
+    reply.header('cache-control', 'public, max-age=300').send(app.swagger()),
+  );
+  return app;
+}

@@ -1,0 +1,17 @@
+import { Type } from 'typebox';
+
+export const ErrorResponseSchema = Type.Object({
+  statusCode: Type.Integer(),
+  error: Type.String(),
+  message: Type.String(),
+});
+
+/** Thrown by a route handler. The client receives `statusCode` and `message`. */
+export class HttpError extends Error {
+  readonly statusCode: number;
+
+  constructor(statusCode: number, message: string) {
+    super(message);
+    this.statusCode = statusCode;
+  }
+}
