@@ -76,9 +76,7 @@ module.exports = {
   forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: {
-      path: ['^dev/public/', '^apps/mobile/(android|ios)/', '^[^/]+(/[^/]+)?/(dist|\\.expo)/'],
-    },
+    exclude: { path: ['^dev/(public|dist|\\.expo)/', '^apps/mobile/(android|ios|dist|\\.expo)/'] },
     tsPreCompilationDeps: true,
     skipAnalysisNotInRules: true,
     enhancedResolveOptions: {
