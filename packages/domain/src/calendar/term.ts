@@ -17,8 +17,12 @@ export const TERMS = [
 export const TermSchema = Type.Enum(TERMS);
 export type Term = (typeof TERMS)[number];
 
-/** The six terms that are not breaks. */
-export const MODULES = TERMS.filter((term) => term !== 'summer_break' && term !== 'spring_break');
+/** The modules are the six terms that are not breaks. */
+export function isModule(term: Term): boolean {
+  return term !== 'summer_break' && term !== 'spring_break';
+}
+
+export const MODULES = TERMS.filter(isModule);
 
 export type AcademicTerm = { academicYear: number; term: Term };
 
@@ -26,4 +30,8 @@ export type AcademicTerm = { academicYear: number; term: Term };
 export function getAcademicYear(date: LocalDate): number {
   const year = Number(date.slice(0, 4));
   return date.slice(5) < '04-01' ? year - 1 : year;
+}
+
+export function isSameTerm(left: AcademicTerm, right: AcademicTerm): boolean {
+  return left.academicYear === right.academicYear && left.term === right.term;
 }

@@ -1,7 +1,13 @@
 import type { Slot } from '../courses/course.ts';
 import type { Hue } from '../hue.ts';
 import type { ReminderOffset } from '../reminders/reminder-offset.ts';
-import type { DateRange, LocalDate, LocalTime } from '../time.ts';
+import {
+  getWeekday,
+  isDateInRange,
+  type DateRange,
+  type LocalDate,
+  type LocalTime,
+} from '../time.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_MEMO_LENGTH = 2000;
@@ -27,3 +33,9 @@ export type CalendarEvent = {
   hue: Hue;
   reminderOffsets: ReminderOffset[];
 };
+
+/** A weekly event repeats by the ordinary weekday, holidays included. */
+export function isEventOnDate({ recurrence }: CalendarEvent, date: LocalDate): boolean {
+  if (recurrence.kind === 'once') return recurrence.date === date;
+  return isDateInRange(date, recurrence) && getWeekday(date) === recurrence.day;
+}
