@@ -7,8 +7,6 @@ import {
   NullableStringSchema,
 } from '../api/primitives.ts';
 
-export const MAX_STOP_ID_COUNT = 50;
-
 const NullableInstantSchema = createNullableSchema(InstantSchema);
 
 /** One visit of a trip to a stop. A loop visits some stops twice, with different sequences. */

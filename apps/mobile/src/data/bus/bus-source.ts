@@ -1,15 +1,16 @@
 import type {
-  BusAlert,
+  BusAlertsResponse,
   BusDeparturesResponse,
   BusTripResponse,
 } from '@campus/domain/bus/responses';
 import type { BusSchedule } from '@campus/domain/bus/schedule';
 import type { TripReference } from '@campus/domain/bus/trip-instance';
 
-/** Each method rejects when the request fails. */
+import type { ApiResult } from '../api/api-result';
+
 export type BusSource = {
-  fetchSchedule: () => Promise<BusSchedule>;
-  fetchDepartures: (stopIds: string[]) => Promise<BusDeparturesResponse>;
-  fetchTrip: (trip: TripReference) => Promise<BusTripResponse>;
-  fetchAlerts: () => Promise<BusAlert[]>;
+  fetchSchedule: () => Promise<ApiResult<BusSchedule>>;
+  fetchDepartures: (stopId: string) => Promise<ApiResult<BusDeparturesResponse>>;
+  fetchTrip: (trip: TripReference) => Promise<ApiResult<BusTripResponse>>;
+  fetchAlerts: () => Promise<ApiResult<BusAlertsResponse>>;
 };
