@@ -10,6 +10,7 @@ import type { Instant } from '@campus/domain/time';
 import type { Database } from './database/database.ts';
 import type { Environment } from './environment.ts';
 import { handleError, handleNotFound } from './http/handle-error.ts';
+import { tileRoutes } from './tiles/tile-routes.ts';
 
 export type AppOptions = {
   database: Database;
@@ -43,6 +44,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     openapi: { openapi: '3.1.0', info: { title: 'Campus API', version: '1.0.0' } },
   });
 
+  await app.register(tileRoutes, { environment });
   app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>
     reply.header('cache-control', 'public, max-age=300').send(app.swagger()),
   );
