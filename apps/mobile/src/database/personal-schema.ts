@@ -1,6 +1,7 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
 import type { Registration } from '@campus/domain/courses/registration';
 import type { CalendarEvent } from '@campus/domain/events/calendar-event';
+import type { LmsSyncState } from '@campus/domain/lms/lms-link';
 import type { QuestMetric } from '@campus/domain/quests/quest';
 import type { Instant } from '@campus/domain/time';
 
@@ -26,7 +27,7 @@ export type PersonalSchema = {
   /** Holds one row while a manaba account is linked. */
   lmsLink: {
     id: 1;
-    syncState: string;
+    syncState: LmsSyncState;
     lastSyncAt: Instant | null;
     lastAttemptAt: Instant | null;
     hasSynced: 0 | 1;

@@ -1,0 +1,38 @@
+import { planReminders } from '@campus/domain/reminders/plan-reminders';
+
+import type { AppContext } from '../data/app-context';
+import { readDerivedSources } from './derived-sources';
+import { createReminderScheduler } from './reminders/reminder-scheduler';
+import { runLogged } from './run-logged';
+import { createSerialRunner } from './serial-runner';
+
+function subscribeDerivedState(context: AppContext): () => Promise<void> {
+  const reminderScheduler = createReminderScheduler(context.services.notifications);
+
+  async function applyDerivedState(): Promise<void> {
+    const sources = await readDerivedSources(context);
+    const { formatters, now } = sources;
+    await runLogged(context, 'reminders', () =>
+      reminderScheduler.applyReminders(planReminders(sources, now), formatters, now),
+    );
+  }
+
+  const refresh = createSerialRunner(() => runLogged(context, 'derived state', applyDerivedState));
+  context.changes.subscribe(([scope]) => {
+    if (scope === 'permissions') reminderScheduler.invalidate();
+    void refresh();
+  });
+  return refresh;
+}
+
+const refreshByContext = new WeakMap<AppContext, () => Promise<void>>();
+
+/**
+ * Brings reminders, the widget and quest progress up to date. After the first call, the same
+ * happens by itself after each committed write.
+ */
+export function refreshDerivedState(context: AppContext): Promise<void> {
+  const refresh = refreshByContext.get(context) ?? subscribeDerivedState(context);
+  refreshByContext.set(context, refresh);
+  return refresh();
+}
