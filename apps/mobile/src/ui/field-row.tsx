@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from './field-error';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { SPACING } from './tokens';
+
+type FieldRowProps = { icon: IconComponent; label: string; error?: string; children: ReactNode };
+
+/** A labelled row of controls, which wrap below the label when they do not fit beside it. */
+export function FieldRow({ icon, label, error, children }: FieldRowProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={error === undefined ? 'textSecondary' : 'danger'} />
+      </View>
+      <View style={styles.column}>
+        <View style={styles.line}>
+          <Text style={styles.label}>{label}</Text>
+          <View style={styles.controls}>{children}</View>
+        </View>
+        <FieldError message={error} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  icon: { height: 56, justifyContent: 'center' },
+  column: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingVertical: 10,
+  },
+  label: { paddingVertical: 7 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,33 @@
+import { Switch } from 'react-native';
+
+import type { IconComponent } from './icon';
+import { ListRow } from './list-row';
+import { useTheme } from './theme';
+
+type SwitchRowProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          thumbColor={colors.white}
+          trackColor={{ false: colors.controlBorder, true: colors.accent }}
+        />
+      }
+    />
+  );
+}

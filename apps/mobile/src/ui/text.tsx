@@ -1,0 +1,64 @@
+import { use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TextScaleContext } from './text-scale';
+import { resolveColor, useTheme, type ColorName } from './theme';
+import { FONT_WEIGHTS, MAX_TEXT_SCALE, TEXT_VARIANTS } from './tokens';
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  align?: 'left' | 'center' | 'right';
+  /** Overrides the variant's font size. The line height keeps its ratio. */
+  size?: number;
+  /** Limits text scaling in a container that cannot grow. */
+  maxScale?: number;
+  isTabular?: boolean;
+  isStruckThrough?: boolean;
+};
+
+// Text of this size is already large, and doubling it leaves room for only a few characters.
+const HEADING_FONT_SIZE = 20;
+const MAX_HEADING_SCALE = 1.4;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  size,
+  maxScale,
+  isTabular = false,
+  isStruckThrough = false,
+  style,
+  ...textProps
+}: TextProps) {
+  const theme = useTheme();
+  const font = TEXT_VARIANTS[variant];
+  const baseFontSize = size ?? font.fontSize;
+  const scaleLimit =
+    maxScale ?? (baseFontSize >= HEADING_FONT_SIZE ? MAX_HEADING_SCALE : MAX_TEXT_SCALE);
+  const fontSize = baseFontSize * Math.min(use(TextScaleContext), scaleLimit);
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={scaleLimit}
+      style={[
+        {
+          color: resolveColor(theme, color),
+          fontSize,
+          lineHeight: Math.round((fontSize * font.lineHeight) / font.fontSize),
+          fontWeight: weight ? FONT_WEIGHTS[weight] : font.fontWeight,
+          textAlign: align,
+        },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        isStruckThrough && { textDecorationLine: 'line-through' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
