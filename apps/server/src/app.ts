@@ -3,12 +3,15 @@ import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import type { Instant } from '@campus/domain/time';
 
+import { contentRoutes } from './content/content-routes.ts';
+import { createContentStore } from './content/content-store.ts';
 import type { Database } from './database/database.ts';
 import type { Environment } from './environment.ts';
+import { healthRoute } from './health-route.ts';
 import { handleError, handleNotFound } from './http/handle-error.ts';
 import { tileRoutes } from './tiles/tile-routes.ts';
 
@@ -19,17 +22,20 @@ export type AppOptions = {
   logStream?: { write: (line: string) => void };
 };
 
+// The first load of the content from PostgreSQL is part of startup.
+const STARTUP_TIMEOUT_MS = 120_000;
 const REQUEST_TIMEOUT_MS = 10_000;
 const BODY_LIMIT_BYTES = 1024;
 
 /** The caller starts the app with `listen`, and destroys `database` after `close`. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { environment, logStream = process.stdout } = options;
+  const { database, environment, logStream = process.stdout } = options;
   const app = Fastify({
     logger: { level: environment.LOG_LEVEL, stream: logStream },
     // Fastify's request log holds the client address and the query string.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: environment.TRUSTED_PROXIES ?? false,
+    pluginTimeout: STARTUP_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: BODY_LIMIT_BYTES,
   });
@@ -44,6 +50,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     openapi: { openapi: '3.1.0', info: { title: 'Campus API', version: '1.0.0' } },
   });
 
+  const contentStore = createContentStore(app, database, environment.DATABASE_POLL_INTERVAL_MS);
+  await app.register(contentRoutes, { contentStore });
+  await app.register(healthRoute, { contentStore });
   await app.register(tileRoutes, { environment });
   app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>
     reply.header('cache-control', 'public, max-age=300').send(app.swagger()),

@@ -3,8 +3,7 @@ import { afterAll, beforeEach } from 'vitest';
 
 import { createTemporaryDatabase, type TemporaryDatabase } from './temporary-database.ts';
 
-// Migrations fill these tables, and the schema does not work without their rows.
-const PRESERVED_TABLES = ['kysely_migration', 'kysely_migration_lock', 'content_state'];
+const MIGRATION_TABLES = ['kysely_migration', 'kysely_migration_lock'];
 
 /**
  * Await at the top level of a test file. The database is emptied before each test, unless
@@ -19,7 +18,7 @@ export async function setUpTestDatabase({
 
   const { database } = temporaryDatabase;
   const tables = (await database.introspection.getTables())
-    .filter((table) => !table.isView && !PRESERVED_TABLES.includes(table.name))
+    .filter((table) => !table.isView && !MIGRATION_TABLES.includes(table.name))
     .map((table) => sql.table(table.name));
   beforeEach(async () => {
     await sql`truncate ${sql.join(tables)}`.execute(database);

@@ -1,9 +1,14 @@
 import { Migrator, type Migration } from 'kysely/migration';
 
 import type { Database } from './database.ts';
+import { contentMigration } from './migrations/0001-content.ts';
+import { contentRevisionsMigration } from './migrations/0002-content-revisions.ts';
 
 /** Applied in name order. A released migration is never edited. */
-const MIGRATIONS: Record<string, Migration> = {};
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-content': contentMigration,
+  '0002-content-revisions': contentRevisionsMigration,
+};
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(database: Database): Promise<string[]> {

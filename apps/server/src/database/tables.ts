@@ -1,1 +1,3 @@
-export type Tables = Record<never, never>;
+import type { ContentTables } from '../content/content-tables.ts';
+
+export type Tables = ContentTables;
