@@ -7,6 +7,8 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import type { Instant } from '@campus/domain/time';
 
+import { busRoutes } from './bus/bus-routes.ts';
+import { startBusStore } from './bus/bus-store.ts';
 import { contentRoutes } from './content/content-routes.ts';
 import { createContentStore } from './content/content-store.ts';
 import type { Database } from './database/database.ts';
@@ -29,7 +31,7 @@ const BODY_LIMIT_BYTES = 1024;
 
 /** The caller starts the app with `listen`, and destroys `database` after `close`. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { database, environment, logStream = process.stdout } = options;
+  const { database, environment, getNow = Date.now, logStream = process.stdout } = options;
   const app = Fastify({
     logger: { level: environment.LOG_LEVEL, stream: logStream },
     // Fastify's request log holds the client address and the query string.
@@ -52,6 +54,15 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   const contentStore = createContentStore(app, database, environment.DATABASE_POLL_INTERVAL_MS);
   await app.register(contentRoutes, { contentStore });
+  const busStore = startBusStore({
+    database,
+    databasePollIntervalMs: environment.DATABASE_POLL_INTERVAL_MS,
+    logger: app.log,
+    getNow,
+  });
+  app.addHook('onReady', () => busStore.firstLoad);
+  app.addHook('onClose', busStore.stop);
+  await app.register(busRoutes, { busStore, getNow });
   await app.register(healthRoute, { contentStore });
   await app.register(tileRoutes, { environment });
   app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>

@@ -118,14 +118,18 @@ function predictTrip(instance: TripInstance, tripUpdate: TripUpdate): TripPredic
   return { kind: 'running', stops };
 }
 
-/** Matches one message to the schedule. `receivedAt` dates a message that has no timestamp. */
+/** Returns `receivedAt` for a message whose timestamp is absent or in the future. */
+export function getMessageTimestamp({ header }: RealtimeMessage, receivedAt: Instant): Instant {
+  return header.timestamp ? Math.min(header.timestamp * SECOND_MS, receivedAt) : receivedAt;
+}
+
 export function matchTripUpdates(
   index: ScheduleIndex,
   feedId: string,
   message: RealtimeMessage,
   receivedAt: Instant,
 ): FeedPredictions {
-  const timestamp = message.header.timestamp ? message.header.timestamp * SECOND_MS : receivedAt;
+  const timestamp = getMessageTimestamp(message, receivedAt);
   const tripsByKey = new Map<string, TripPrediction>();
   let unmatchedEntityCount = 0;
 
