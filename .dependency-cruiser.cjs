@@ -10,10 +10,10 @@ const ALLOWED_IMPORTS = {
   jobs: ['data', 'database', 'platform', 'i18n'],
   data: ['database', 'platform', 'i18n'],
   database: ['platform'],
-  // The widgets and the date picker use the design tokens.
-  platform: ['ui'],
-  ui: ['i18n'],
-  i18n: [],
+  // The widgets, the map and the date picker are drawn in the app's theme and language.
+  platform: ['ui', 'i18n'],
+  ui: ['i18n', 'platform'],
+  i18n: ['platform'],
 };
 
 const layerRules = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({

@@ -5,7 +5,10 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
 const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/index.tsx', 'dev/src/**/*.{ts,tsx}'];
-const HERMES_FILES = ['apps/mobile/index.tsx', '{apps/mobile,packages/domain}/src/**/*.{ts,tsx}'];
+const HERMES_FILES = [
+  'apps/mobile/{index.tsx,phone-services.ts}',
+  '{apps/mobile,packages/domain}/src/**/*.{ts,tsx}',
+];
 
 // Node and Chromium implement all of these, so no test detects their use.
 const HERMES_MESSAGE = 'Hermes, the JavaScript engine of the app, does not implement this.';

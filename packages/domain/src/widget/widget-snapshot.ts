@@ -1,8 +1,8 @@
 import type { Hue } from '../hue.ts';
 import type { Instant, LocalDate } from '../time.ts';
 
-/** A class or an event. */
 export type WidgetItem = {
+  kind: 'course' | 'event';
   title: string;
   /** The room or the place. Null when it is unknown. */
   location: string | null;
@@ -33,7 +33,7 @@ export type WidgetDay = {
  * translated, because a widget is drawn without the app's databases and translations.
  */
 export type WidgetSnapshot = {
-  /** Consecutive dates, starting on the day on which the snapshot was built. */
+  /** Consecutive dates from the day of the build. The last one is only ever "tomorrow". */
   days: WidgetDay[];
-  text: { noClasses: string; noLaterItems: string; noRoom: string; expired: string };
+  text: Record<'noClasses' | 'noLaterItems' | 'noRoom' | 'tomorrow' | 'expired', string>;
 };
