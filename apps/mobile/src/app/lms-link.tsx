@@ -1,0 +1,1 @@
+export { LmsLinkScreen as default } from '../features/lms/lms-link-screen';
