@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+
+import { useTheme } from '../../ui/theme';
+import { useAppLifecycle } from './use-app-lifecycle';
+
+// These slide up but stay in the stack: a native modal would cover the toasts.
+const TASK_ROUTES = new Set([
+  'assignment/[id]',
+  'assignment/new',
+  'bus-stops',
+  'course-editor',
+  'course-search',
+  'event/[id]',
+  'event/new',
+  'import-courses',
+  'import-rooms',
+  'lms-link',
+]);
+
+export function RootLayout() {
+  const { colorScheme, colors } = useTheme();
+  useAppLifecycle();
+
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
+  };
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: TASK_ROUTES.has(route.name) ? 'slide_from_bottom' : 'default',
+        })}
+      />
+    </ThemeProvider>
+  );
+}
