@@ -14,6 +14,7 @@ import { createContentStore } from './content/content-store.ts';
 import type { Database } from './database/database.ts';
 import type { Environment } from './environment.ts';
 import { healthRoute } from './health-route.ts';
+import { drainResponsesOnClose } from './http/drain-responses.ts';
 import { handleError, handleNotFound } from './http/handle-error.ts';
 import { tileRoutes } from './tiles/tile-routes.ts';
 
@@ -43,6 +44,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  drainResponsesOnClose(app);
 
   await app.register(cors, { origin: '*', methods: ['GET', 'HEAD'], exposedHeaders: ['etag'] });
   await app.register(rateLimit, { max: environment.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
@@ -63,8 +65,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.addHook('onReady', () => busStore.firstLoad);
   app.addHook('onClose', busStore.stop);
   await app.register(busRoutes, { busStore, getNow });
-  await app.register(healthRoute, { contentStore });
   await app.register(tileRoutes, { environment });
+  await app.register(healthRoute, { contentStore, busStore });
   app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>
     reply.header('cache-control', 'public, max-age=300').send(app.swagger()),
   );

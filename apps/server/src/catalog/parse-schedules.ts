@@ -17,8 +17,8 @@ const WEEKLY_TOKEN_PATTERN =
   /^(?<days>[月火水木金土日](?:・[月火水木金土日])*)(?<periods>[1-8](?:-[1-8])?(?:,[1-8](?:-[1-8])?)*)$/;
 // A comma before a digit continues a list of periods: 水4,5,木3 is 水4,5 and 木3.
 const SLOT_SEPARATOR_PATTERN = /,(?!\d)|\s+/;
-// A label can carry periods without a weekday, as 応談1,2 does.
-const KNOWN_LABEL_PATTERN = /^(集中|応談|随時|フルオンデマンド|NT)[1-8,-]*$/;
+// Periods without a weekday (応談1,2) and weekdays without a period (火) are not slots either.
+const KNOWN_LABEL_PATTERN = /^((集中|応談|随時|フルオンデマンド|NT)[1-8,-]*|[月火水木金土日・]+)$/;
 
 /** Parses the 実施学期 and 曜時限 cells of one course. An unknown token becomes a label. */
 export function parseSchedules(termCell: string, slotCell: string): CourseSchedule[] {

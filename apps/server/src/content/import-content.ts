@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { importCampusLoop } from '../bus/campus-loop.ts';
 import type { Database } from '../database/database.ts';
 import { insertBuildings, insertQuests, lockContent, replaceCalendar } from './insert-content.ts';
 import { selectBuildings, selectCalendars, selectQuests } from './select-content.ts';
@@ -40,6 +41,7 @@ export async function importContent(database: Database, content?: StarterContent
         getId: (building) => building.id,
         writeItem: (building) => insertBuildings(transaction, [building]),
       }),
+      await importCampusLoop(transaction),
     ];
     return reportLines.join('\n');
   });

@@ -1,0 +1,185 @@
+import { randomBytes } from 'node:crypto';
+
+import * as fc from 'fast-check';
+import { zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+
+import { buildCourse } from '@campus/domain/test/builders';
+
+import {
+  buildCatalogRow,
+  buildCsvFile,
+  buildXlsxFile,
+  CATALOG_HEADER,
+  formatCsv,
+} from '../../test/catalog-files.ts';
+import { CatalogImportError } from './catalog-import-error.ts';
+import { parseCatalog, type Catalog } from './parse-catalog.ts';
+
+const ROW = buildCatalogRow();
+const CSV_TEXT = formatCsv([ROW]);
+const EXPECTED_COURSE = buildCourse({ instructor: '筑波 太郎', remarks: '対面\n専門科目' });
+
+function parseRows(rows: string[][]): Promise<Catalog> {
+  return parseCatalog(buildCsvFile(rows), 2026);
+}
+
+describe('file forms', () => {
+  it.each([
+    ['CP932 without a header', buildCsvFile([ROW])],
+    ['UTF-8', Buffer.from(CSV_TEXT)],
+    ['UTF-8 with a BOM', Buffer.from(`\uFEFF${CSV_TEXT}`)],
+    ['CRLF, also inside cells', Buffer.from(CSV_TEXT.replaceAll('\n', '\r\n'))],
+    ['no final newline', Buffer.from(CSV_TEXT.trimEnd())],
+    ['empty rows', buildCsvFile([[], ROW, ['', '', '']])],
+    ['trailing empty columns', buildCsvFile([[...ROW, '', '']])],
+    ['spaces around cells', buildCsvFile([ROW.map((cell) => ` ${cell}\u3000`)])],
+    ['a title row', buildCsvFile([['2026年度 開設科目'], ROW])],
+    ['a lower-case, full-width code', buildCsvFile([buildCatalogRow({ code: 'ｇｂ40601' })])],
+    ['reordered columns', buildCsvFile([CATALOG_HEADER.toReversed(), ROW.toReversed()])],
+    ['a repeated header and course', buildCsvFile([CATALOG_HEADER, ROW, CATALOG_HEADER, ROW])],
+    [
+      'a category line, a header and a row without a code',
+      buildCsvFile([['情報学群'], CATALOG_HEADER, ROW.with(0, ''), ROW]),
+    ],
+    [
+      'a 教室 column, which is not published',
+      buildCsvFile([CATALOG_HEADER.toSpliced(7, 0, '教室'), ROW.toSpliced(7, 0, '3A204')]),
+    ],
+  ])('reads CSV with %s', async (_form, file) => {
+    expect((await parseCatalog(file, 2026)).courses).toEqual([EXPECTED_COURSE]);
+  });
+
+  it('reads XLSX with four preamble rows', async () => {
+    const file = await buildXlsxFile([
+      ['開設母体', '', '要件'],
+      [''],
+      [''],
+      [''],
+      CATALOG_HEADER,
+      ROW,
+    ]);
+    expect((await parseCatalog(file, 2026)).courses).toEqual([EXPECTED_COURSE]);
+  });
+
+  it('reads a numeric XLSX cell as a course code', async () => {
+    const file = await buildXlsxFile([CATALOG_HEADER, [3672002, ...ROW.slice(1)]]);
+    expect((await parseCatalog(file, 2026)).courses[0]?.id).toBe('2026:3672002');
+  });
+});
+
+describe('cells', () => {
+  it.each(['?', '—', '-', ''])('reads credits "%s" as unknown', async (credits) => {
+    const file = Buffer.from(formatCsv([buildCatalogRow({ credits })]));
+    expect((await parseCatalog(file, 2026)).courses[0]?.credits).toBeNull();
+  });
+
+  it('reads an empty English title as null', async () => {
+    expect((await parseRows([buildCatalogRow({ titleEn: '' })])).courses[0]?.titleEn).toBeNull();
+  });
+
+  it('reports an unknown label', async () => {
+    const { unknownLabels } = await parseRows([buildCatalogRow({ slots: '集中\n夜間' })]);
+    expect(unknownLabels).toEqual(['夜間']);
+  });
+
+  it('reports a row without a code', async () => {
+    const { skippedRowNumbers } = await parseRows([CATALOG_HEADER, ROW, ROW.with(0, '')]);
+    expect(skippedRowNumbers).toEqual([3]);
+  });
+});
+
+describe('faults', () => {
+  it.each([
+    [ROW.slice(0, 9), 'Row 2: expected 18 columns, received 9.'],
+    [ROW.toSpliced(7, 0, '3A204'), 'Row 2: expected 18 columns, received 19.'],
+    [
+      buildCatalogRow({ code: '3.67E+06' }),
+      'Row 2: expected 7 letters or digits in 科目番号, received "3.67E+06".',
+    ],
+    [buildCatalogRow({ title: '' }), 'Row 2: 科目名 of GB40601 is empty.'],
+    [buildCatalogRow({ title: '情報\0理論' }), 'Row 2: column 2 has a character that is not text.'],
+    [
+      buildCatalogRow({ credits: '1,5' }),
+      'Row 2: expected a number such as 1.5 in 単位数, received "1,5".',
+    ],
+    [
+      buildCatalogRow({ slots: '月1' }),
+      'Row 2: 科目番号 GB40601 is in an earlier row with different content.',
+    ],
+  ])('names the row and the cause (%#)', async (row, message) => {
+    await expect(parseRows([ROW, row])).rejects.toThrow(message);
+  });
+
+  it('names a column that the header lacks', async () => {
+    await expect(parseRows([CATALOG_HEADER.with(6, '時限'), ROW])).rejects.toThrow(
+      'The header row has no 曜時限 column.',
+    );
+  });
+
+  it.each([
+    ['an empty file', ''],
+    ['an HTML page', '<html>\n<body>メンテナンス中</body>\n</html>'],
+  ])('rejects %s', async (_form, text) => {
+    await expect(parseCatalog(Buffer.from(text), 2026)).rejects.toThrow(
+      'The file has no course row.',
+    );
+  });
+
+  it('rejects a CSV file that ends inside a cell', async () => {
+    await expect(parseCatalog(Buffer.from(CSV_TEXT.slice(0, -5)), 2026)).rejects.toThrow(
+      'not a readable CSV file',
+    );
+  });
+
+  it('rejects a truncated XLSX file', async () => {
+    const file = await buildXlsxFile([CATALOG_HEADER, ROW]);
+    await expect(parseCatalog(file.subarray(0, 900), 2026)).rejects.toThrow(
+      'not a readable XLSX file',
+    );
+  });
+
+  it('rejects an XLSX file by its declared size, before it is expanded', async () => {
+    const file = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(300_000) }));
+    const uncompressedSizeOffset = file.lastIndexOf('PK\x01\x02') + 24;
+    file.writeUInt32LE(200_000_001, uncompressedSizeOffset);
+    await expect(parseCatalog(file, 2026)).rejects.toThrow('exceeds 200000000 expanded bytes');
+  });
+});
+
+describe('any input', () => {
+  async function expectCatalogOrNamedError(file: Buffer): Promise<void> {
+    const outcome = await parseCatalog(file, 2026).catch((error: unknown) => error);
+    if (outcome instanceof Error) expect(outcome).toBeInstanceOf(CatalogImportError);
+    else expect(outcome).toHaveProperty('courses.0.id');
+  }
+
+  function createCorruptFileArbitrary(file: Buffer): fc.Arbitrary<Buffer> {
+    const byteEdits = fc.array(fc.tuple(fc.nat(file.length - 1), fc.nat(255)), { maxLength: 4 });
+    return byteEdits.map((edits) => {
+      const corruptFile = Buffer.from(file);
+      for (const [index, byte] of edits) corruptFile[index] = byte;
+      return corruptFile;
+    });
+  }
+
+  it('returns a catalog or a named error for random and corrupt bytes', async () => {
+    const files = fc.oneof(
+      fc.uint8Array().map((bytes) => Buffer.from(bytes)),
+      createCorruptFileArbitrary(buildCsvFile([CATALOG_HEADER, ROW])),
+      createCorruptFileArbitrary(await buildXlsxFile([CATALOG_HEADER, ROW])),
+    );
+    await fc.assert(fc.asyncProperty(files, expectCatalogOrNamedError), { seed: 1, numRuns: 600 });
+  });
+
+  it('returns a catalog or a named error for any text in a cell', async () => {
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: fc.constantFrom(...'春秋ABC通年月火日・,-0189集中\n ') }),
+    );
+    const files = fc
+      .tuple(fc.nat(17), text)
+      .map(([index, cell]) => Buffer.from(formatCsv([ROW.with(index, cell)])));
+    await fc.assert(fc.asyncProperty(files, expectCatalogOrNamedError), { seed: 1, numRuns: 1000 });
+  });
+});
