@@ -3,8 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium.ts';
 
 export default defineConfig({
-  testDir: 'flows',
-  testMatch: '*.flow.ts',
+  testMatch: '*.{flow,test}.ts',
   outputDir: '../artifacts/flows',
   globalSetup: './support/global-setup.ts',
   forbidOnly: true,

@@ -47,9 +47,7 @@ async function seedAcademicYear(database: Database, academicYear: number): Promi
 
 /** Fills each empty table, so rows that a developer has edited or imported are kept. */
 export async function seedDatabase(database: Database, today: LocalDate): Promise<void> {
-  if (!(await database.selectFrom('term_ranges').select('term').executeTakeFirst())) {
-    await importContent(database);
-  }
+  await importContent(database);
   if (!(await database.selectFrom('restaurants').select('id').executeTakeFirst())) {
     await insertRestaurants(database, SAMPLE_RESTAURANTS);
   }

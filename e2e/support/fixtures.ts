@@ -57,8 +57,12 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
 
   // Fails every flow that logs an error or sends a request that breaks the privacy rules.
   guard: [
-    async ({ page, baseURL = '', backend, lmsBridge }, provide) => {
-      const origins = { previewUrl: baseURL, apiUrl: backend.apiUrl, lmsBridgeUrl: lmsBridge.url };
+    async ({ page, baseURL, backend, lmsBridge }, provide) => {
+      const origins = {
+        previewUrl: String(baseURL),
+        apiUrl: backend.apiUrl,
+        lmsBridgeUrl: lmsBridge.url,
+      };
       const problems: string[] = [];
       subscribeToPageErrors(page, (message) => problems.push(message));
       page.context().on('request', (request) => {

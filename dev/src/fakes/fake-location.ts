@@ -4,7 +4,7 @@ import type { Conditions } from '../conditions';
 import type { Store } from '../store';
 import { requestPermission } from './request-permission';
 
-export const CENTRAL_CAMPUS_COORDINATES = { lat: 36.1076, lng: 140.1007 };
+const CENTRAL_CAMPUS_COORDINATES = { lat: 36.1076, lng: 140.1007 };
 
 export function createFakeLocation(conditions: Store<Conditions>): DeviceLocation {
   return {

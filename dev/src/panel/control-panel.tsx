@@ -1,5 +1,6 @@
 import { LmsPanelSection } from '../lms/lms-panel-section';
 import type { Preview } from '../preview';
+import { WidgetPanelSection } from '../widget-preview/widget-panel-section';
 import { ClockSection } from './clock-section';
 import { DataSection } from './data-section';
 import { NotificationsSection } from './notifications-section';
@@ -17,6 +18,7 @@ export function ControlPanel({ preview, onClose }: { preview: Preview; onClose?:
       <PhoneSection preview={preview} />
       <NotificationsSection notifications={preview.notifications} />
       <LmsPanelSection lms={preview.lms} clock={preview.services.clock} />
+      <WidgetPanelSection preview={preview} />
     </div>
   );
 }
