@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '../../features/shell/failure-screens';
+export { DeadlinesScreen as default } from '../../features/assignments/deadlines-screen';

@@ -1,0 +1,1 @@
+export { CompletedAssignmentsScreen as default } from '../features/assignments/completed-assignments-screen';

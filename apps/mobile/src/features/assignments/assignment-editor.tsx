@@ -1,0 +1,136 @@
+import type { Assignment } from '@campus/domain/assignments/assignment';
+import { isAssignmentOpen } from '@campus/domain/assignments/deadline';
+import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
+import { yupResolver } from '@hookform/resolvers/yup';
+import CheckIcon from 'lucide-react-native/icons/check';
+import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppMutation } from '../../data/app-context-hooks';
+import {
+  deleteAssignment,
+  saveAssignment,
+  saveAssignmentNotes,
+} from '../../data/assignments/assignments';
+import { useToday } from '../../data/device-hooks';
+import { useLmsLinkQuery } from '../../data/lms/lms-link-queries';
+import { requestNotificationPermission } from '../../data/notifications/notification-permission';
+import { Button } from '../../ui/button';
+import { EditorScreen } from '../../ui/editor-screen';
+import { FormTextField } from '../../ui/form-text-field';
+import { HueBar } from '../../ui/hue-bar';
+import { ListGroup } from '../../ui/list-group';
+import { ReminderOffsetPicker } from '../../ui/reminder-offset-picker';
+import {
+  applyAssignmentFormValues,
+  createAssignmentSchema,
+  toAssignmentFormValues,
+  type AssignmentFormValues,
+} from './assignment-form';
+import { CourseField } from './course-field';
+import { DeadlineFields } from './deadline-fields';
+import { PermissionBanner } from './permission-banner';
+import { SyncedAssignmentCard } from './synced-assignment-card';
+import { useCourseLookup } from './use-course-lookup';
+import { useSetDoneMutation } from './use-set-done-mutation';
+
+export function AssignmentEditor({
+  assignment,
+  isNew,
+}: {
+  assignment: Assignment;
+  isNew: boolean;
+}) {
+  const { t } = useTranslation();
+  const findCourse = useCourseLookup();
+  const isGuest = useLmsLinkQuery().data === null;
+  const isSynced = assignment.source === 'lms';
+  const form = useForm<AssignmentFormValues>({
+    defaultValues: toAssignmentFormValues(assignment, useToday()),
+    resolver: yupResolver(createAssignmentSchema(t, assignment.source)),
+  });
+  const { control } = form;
+  const [courseId, courseTitle, hasDeadline] = useWatch({
+    control,
+    name: ['courseId', 'courseTitle', 'hasDeadline'],
+  });
+  const { field: offsets } = useController({ control, name: 'reminderOffsets' });
+  const { tint } = findCourse({ courseId, courseTitle });
+
+  const saveMutation = useAppMutation(async (context, values: AssignmentFormValues) => {
+    const editedAssignment = applyAssignmentFormValues(assignment, values);
+    if (isSynced) await saveAssignmentNotes(context, editedAssignment);
+    else await saveAssignment(context, editedAssignment);
+    const hasReminder = values.hasDeadline && values.reminderOffsets.length > 0;
+    if (hasReminder) await requestNotificationPermission(context);
+  });
+  const deletion = {
+    mutation: useAppMutation((context) => deleteAssignment(context, assignment.id)),
+    label: t('assignments.editor.delete'),
+    promptTitle: t('assignments.editor.deleteTitle'),
+    promptMessage: t('assignments.editor.deleteMessage'),
+    deletedMessage: t('assignments.editor.deleted'),
+  };
+  // While manaba is linked, the next sync would add a deleted item again.
+  const isDeletable = !isNew && (!isSynced || isGuest);
+
+  return (
+    <EditorScreen
+      title={t(isNew ? 'assignments.editor.newTitle' : 'assignments.editor.title')}
+      form={form}
+      saveMutation={saveMutation}
+      savedMessage={t('assignments.editor.saved')}
+      deletion={isDeletable ? deletion : undefined}
+    >
+      {isSynced ? (
+        <SyncedAssignmentCard assignment={assignment} tint={tint} />
+      ) : (
+        <>
+          <ListGroup>
+            <FormTextField
+              control={control}
+              name="title"
+              variant="headerTitle"
+              label={t('common.title')}
+              leading={<HueBar hue={tint} />}
+              lengthLimit={MAX_TITLE_LENGTH}
+              autoFocus={isNew}
+              enterKeyHint="done"
+            />
+          </ListGroup>
+          <DeadlineFields control={control} />
+        </>
+      )}
+      <ListGroup>
+        <CourseField control={control} isSynced={isSynced} />
+        <FormTextField
+          control={control}
+          name="memo"
+          label={t('common.memo')}
+          icon={TextAlignStartIcon}
+          multiline
+        />
+      </ListGroup>
+      {hasDeadline && <ReminderOffsetPicker value={offsets.value} onChange={offsets.onChange} />}
+      {hasDeadline && offsets.value.length > 0 && <PermissionBanner />}
+      {!isNew && <DoneButton assignment={assignment} />}
+    </EditorScreen>
+  );
+}
+
+function DoneButton({ assignment }: { assignment: Assignment }) {
+  const { t } = useTranslation();
+  const { mutate: setDone } = useSetDoneMutation();
+  const isOpen = isAssignmentOpen(assignment);
+
+  return (
+    <Button
+      variant={isOpen ? 'success' : 'surface'}
+      icon={isOpen ? CheckIcon : UndoIcon}
+      label={t(isOpen ? 'assignments.editor.markDone' : 'assignments.editor.reopen')}
+      onPress={() => setDone({ assignment, isDone: isOpen })}
+    />
+  );
+}
