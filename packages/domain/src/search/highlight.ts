@@ -24,8 +24,13 @@ function findMatchRanges(text: string, foldedText: string, query: SearchQuery): 
   return ranges;
 }
 
+export function hasMatch(text: string, query: SearchQuery): boolean {
+  return findMatchRanges(text, removeSpaces(foldCharacters(text)), query).length > 0;
+}
+
 /** Splits `text`, as written, into the parts that match `query` and the parts between them. */
 export function splitByMatches(text: string, query: SearchQuery): TextSegment[] {
+  if (!hasMatch(text, query)) return [{ text, isMatch: false }];
   const characters = (text.match(CHARACTER_WITH_MARKS) ?? []).map((written) => ({
     written,
     folded: removeSpaces(foldCharacters(written)),

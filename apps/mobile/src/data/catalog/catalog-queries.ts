@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAppContext } from '../app-context-hooks';
-import { findCourse, readCatalog, type Catalog } from './catalog-repository';
+import { findCourse, findCoursesByCode, readCatalog, type Catalog } from './catalog-repository';
 import { SEARCH_PAGE_SIZE, searchCourses, type CourseSearch } from './search-courses';
 
 const SEARCH_CACHE_TIME_MS = 30_000;
@@ -29,6 +29,17 @@ export function useCourseQuery(courseId: string): UseQueryResult<Course | null> 
   return useQuery({
     queryKey: ['cache', 'catalog', 'course', courseId],
     queryFn: () => findCourse(cacheDatabase, courseId),
+  });
+}
+
+export function useCoursesByCodeQuery(
+  academicYear: number,
+  codes: string[],
+): UseQueryResult<Course[]> {
+  const { cacheDatabase } = useAppContext();
+  return useQuery({
+    queryKey: ['cache', 'catalog', 'codes', academicYear, codes],
+    queryFn: () => findCoursesByCode(cacheDatabase, academicYear, codes),
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Term } from '@campus/domain/calendar/term';
-import type { Course, Slot } from '@campus/domain/courses/course';
+import type { Course } from '@campus/domain/courses/course';
+import { getMeetingKey, type Meeting } from '@campus/domain/courses/meetings';
 import { parseSearchQuery, type SearchQuery } from '@campus/domain/search/search-query';
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 
@@ -19,8 +20,8 @@ export type CourseSearch = {
   days?: number[];
   periods?: number[];
   credits?: CreditRange | null;
-  /** Excludes a course that meets in any of these slots. */
-  excludedSlots?: (Slot & { term: Term })[];
+  /** Excludes a course that has any of these meetings. */
+  excludedMeetings?: Meeting[];
 };
 
 export type CourseSearchPage = { courses: Course[]; totalCount: number };
@@ -37,7 +38,7 @@ function buildSlotExists(conditions: RawBuilder<unknown>[]): RawBuilder<unknown>
 }
 
 function listFilterConditions(search: CourseSearch): RawBuilder<unknown>[] {
-  const { academicYear, term, days = [], periods = [], credits, excludedSlots = [] } = search;
+  const { academicYear, term, days = [], periods = [], credits, excludedMeetings = [] } = search;
   const conditions = [
     sql`snapshot_id = (SELECT snapshot_id FROM catalogs WHERE academic_year = ${academicYear})`,
   ];
@@ -51,9 +52,9 @@ function listFilterConditions(search: CourseSearch): RawBuilder<unknown>[] {
   if (credits) {
     conditions.push(sql`credits BETWEEN ${credits.minCredits} AND ${credits.maxCredits}`);
   }
-  if (excludedSlots.length > 0) {
-    const slotKeys = excludedSlots.map((slot) => `${slot.term}${slot.day}${slot.period}`);
-    const isExcluded = sql`term || day || period IN (${sql.join(slotKeys)})`;
+  if (excludedMeetings.length > 0) {
+    const meetingKeys = excludedMeetings.map(getMeetingKey);
+    const isExcluded = sql`term || day || period IN (${sql.join(meetingKeys)})`;
     conditions.push(sql`NOT ${buildSlotExists([isExcluded])}`);
   }
   return conditions;

@@ -29,17 +29,17 @@ describe('readRoomFile', () => {
   ])('reads %s', async (_description, rows) => {
     expect(await readBytes(buildWorkbook(rows))).toEqual({
       kind: 'ok',
-      rooms: [
-        { code: 'GB40601', room: '3A204' },
-        { code: '1120014', room: '自然B118' },
-      ],
+      rooms: new Map([
+        ['GB40601', '3A204'],
+        ['1120014', '自然B118'],
+      ]),
     });
   });
 
   it('joins the rooms of several lines', async () => {
     const result = await readBytes(buildWorkbook([HEADER, ['GB11956', '', '3C113\n3C205']]));
 
-    expect(result).toMatchObject({ rooms: [{ room: '3C113,3C205' }] });
+    expect(result).toEqual({ kind: 'ok', rooms: new Map([['GB11956', '3C113,3C205']]) });
   });
 
   it('ignores the phonetic reading that Excel stores with a cell', async () => {
@@ -49,7 +49,10 @@ describe('readRoomFile', () => {
       '<si><t>科目番号</t></si><si><t>教室</t><rPh><t>キョウシツ</t></rPh></si>',
     );
 
-    expect(await readBytes(workbook)).toMatchObject({ rooms: [{ room: '3A204' }] });
+    expect(await readBytes(workbook)).toEqual({
+      kind: 'ok',
+      rooms: new Map([['1120014', '3A204']]),
+    });
   });
 
   it('reports the public catalog, which has no room column', async () => {

@@ -1,9 +1,4 @@
-import {
-  findRoomColumns,
-  parseRoomRow,
-  type CourseRoom,
-  type RoomColumns,
-} from '@campus/domain/imports/room-table';
+import { findRoomColumns, parseRoomRow, type RoomColumns } from '@campus/domain/imports/room-table';
 
 import type { PickedFile } from '../../platform/files/files';
 import { processInBatches } from '../batches';
@@ -15,7 +10,8 @@ const ROW_BATCH_SIZE = 200;
 export type RoomFileFailure =
   Exclude<WorkbookResult, { kind: 'ok' }> | { kind: 'no_room_column' } | { kind: 'no_rooms' };
 
-export type RoomFileResult = { kind: 'ok'; rooms: CourseRoom[] } | RoomFileFailure;
+/** `rooms` maps a course code to its room. */
+export type RoomFileResult = { kind: 'ok'; rooms: Map<string, string> } | RoomFileFailure;
 
 /** Reads the members' spreadsheet. `onProgress` receives a fraction from 0 to 1. */
 export async function readRoomFile(
@@ -26,7 +22,7 @@ export async function readRoomFile(
   const result = await readWorkbook(await file.readBytes(), onProgress);
   if (result.kind !== 'ok') return result;
 
-  const roomByCode = new Map<string, CourseRoom>();
+  const rooms = new Map<string, string>();
   let hasHeader = false;
   for (const rows of result.workbook.worksheets) {
     let columns: RoomColumns | null = null;
@@ -34,7 +30,7 @@ export async function readRoomFile(
       for (const row of batch) {
         const cells = getCellTexts(result.workbook, row);
         const courseRoom = columns && parseRoomRow(cells, columns);
-        if (courseRoom) roomByCode.set(courseRoom.code, courseRoom);
+        if (courseRoom) rooms.set(courseRoom.code, courseRoom.room);
         columns ??= findRoomColumns(cells);
       }
     });
@@ -42,6 +38,6 @@ export async function readRoomFile(
   }
 
   if (!hasHeader) return { kind: 'no_room_column' };
-  if (roomByCode.size === 0) return { kind: 'no_rooms' };
-  return { kind: 'ok', rooms: [...roomByCode.values()] };
+  if (rooms.size === 0) return { kind: 'no_rooms' };
+  return { kind: 'ok', rooms };
 }

@@ -1,0 +1,1 @@
+export { ImportCoursesScreen as default } from '../features/catalog/import-courses/import-courses-screen';

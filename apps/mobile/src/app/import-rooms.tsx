@@ -1,0 +1,1 @@
+export { ImportRoomsScreen as default } from '../features/catalog/import-rooms/import-rooms-screen';

@@ -1,0 +1,78 @@
+import { useFormatters } from '../../../i18n/i18n-provider';
+import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
+import { Chip, ChipWrap } from '../../../ui/chip';
+import { Section } from '../../../ui/section';
+import { Sheet } from '../../../ui/sheet';
+import type { SearchFilters } from './search-filters';
+
+export const FILTER_DAYS = [1, 2, 3, 4, 5, 6, 7];
+export const FILTER_PERIODS = [1, 2, 3, 4, 5, 6, 7, 8];
+
+type SlotFilter = Pick<SearchFilters, 'days' | 'periods'>;
+
+type SlotFilterSheetProps = SlotFilter & {
+  isOpen: boolean;
+  onClose: () => void;
+  onChange: (changes: Partial<SlotFilter>) => void;
+};
+
+function toggleValue(values: number[], value: number): number[] {
+  return values.includes(value)
+    ? values.filter((other) => other !== value)
+    : [...values, value].sort((left, right) => left - right);
+}
+
+export function SlotFilterSheet({
+  isOpen,
+  onClose,
+  days,
+  periods,
+  onChange,
+}: SlotFilterSheetProps) {
+  const { t, formatWeekday, formatPeriods } = useFormatters();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('catalog.filter.slot')}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('catalog.filter.reset')}
+            onPress={() => onChange({ days: [], periods: [] })}
+          />
+          <Button label={t('common.done')} onPress={onClose} />
+        </ButtonRow>
+      }
+    >
+      <Section title={t('common.weekday')}>
+        <ChipWrap>
+          {FILTER_DAYS.map((day) => (
+            <Chip
+              key={day}
+              label={formatWeekday(day)}
+              accessibilityLabel={formatWeekday(day, 'long')}
+              isSelected={days.includes(day)}
+              onPress={() => onChange({ days: toggleValue(days, day) })}
+            />
+          ))}
+        </ChipWrap>
+      </Section>
+      <Section title={t('common.period')}>
+        <ChipWrap>
+          {FILTER_PERIODS.map((period) => (
+            <Chip
+              key={period}
+              label={String(period)}
+              accessibilityLabel={formatPeriods({ firstPeriod: period, lastPeriod: period })}
+              isSelected={periods.includes(period)}
+              onPress={() => onChange({ periods: toggleValue(periods, period) })}
+            />
+          ))}
+        </ChipWrap>
+      </Section>
+    </Sheet>
+  );
+}
