@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { formatCookie, readCookies } from './cookies.ts';
 import { sendHtml, sendMessagePage } from './html.ts';
 import {
   renderConsentPage,
@@ -26,7 +27,7 @@ type Flow = {
 
 type SsoRoute = { Querystring: { RelayState?: string; execution?: string }; Body: FormFields };
 
-const COOKIE_OPTIONS = { path: '/idp', httpOnly: true };
+const COOKIE_PATH = '/idp';
 const STORAGE_FIELD_NAMES = [
   'shib_idp_ls_exception.shib_idp_session_ss',
   'shib_idp_ls_success.shib_idp_session_ss',
@@ -50,7 +51,7 @@ export function registerIdpSite(app: FastifyInstance, context: MockContext): voi
   const signedInSessionIds = new Set<string>();
 
   function findFlow(request: FastifyRequest<SsoRoute>): Flow | null {
-    const flow = flowsById.get(request.cookies.JSESSIONID ?? '');
+    const flow = flowsById.get(readCookies(request).JSESSIONID ?? '');
     const isCurrent = flow && request.query.execution === `e1s${flow.stepNumber}`;
     return isCurrent && context.state.fault !== 'stale_request' ? flow : null;
   }
@@ -68,7 +69,7 @@ export function registerIdpSite(app: FastifyInstance, context: MockContext): voi
     }
     const sessionId = randomUUID();
     signedInSessionIds.add(sessionId);
-    reply.setCookie('shib_idp_session', sessionId, COOKIE_OPTIONS);
+    reply.header('set-cookie', formatCookie('shib_idp_session', sessionId, COOKIE_PATH));
     return advanceFlow(flow, (fault && STEP_AFTER_PASSWORD_BY_FAULT[fault]) ?? 'saml', reply);
   }
 
@@ -82,8 +83,8 @@ export function registerIdpSite(app: FastifyInstance, context: MockContext): voi
     const flowId = randomUUID();
     const flow = createFlow(request.query.RelayState);
     flowsById.set(flowId, flow);
-    reply.setCookie('JSESSIONID', flowId, COOKIE_OPTIONS);
-    const isSignedIn = signedInSessionIds.has(request.cookies.shib_idp_session ?? '');
+    reply.header('set-cookie', formatCookie('JSESSIONID', flowId, COOKIE_PATH));
+    const isSignedIn = signedInSessionIds.has(readCookies(request).shib_idp_session ?? '');
     return advanceFlow(flow, isSignedIn ? 'saml' : 'read_storage', reply);
   });
 

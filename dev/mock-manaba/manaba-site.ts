@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { formatCookie, formatExpiredCookie, readCookies } from './cookies.ts';
 import { sendHtml, sendMessagePage } from './html.ts';
 import { renderPasswordPage } from './idp-pages.ts';
 import { renderListPage, renderLocalLoginPage, renderSignedInPage } from './manaba-pages.ts';
@@ -17,7 +18,7 @@ export function registerManabaSite(app: FastifyInstance, context: MockContext): 
   const targetPathByRequestId = new Map<string, string>();
 
   function redirectToIdp(request: FastifyRequest, reply: FastifyReply): FastifyReply {
-    const requestCookieNames = Object.keys(request.cookies).filter((name) =>
+    const requestCookieNames = Object.keys(readCookies(request)).filter((name) =>
       name.startsWith(REQUEST_COOKIE_PREFIX),
     );
     if (requestCookieNames.length >= MAX_REQUEST_COOKIE_COUNT) {
@@ -27,7 +28,7 @@ export function registerManabaSite(app: FastifyInstance, context: MockContext): 
     targetPathByRequestId.set(requestId, request.url);
     const query = new URLSearchParams({ RelayState: `ss:mem:${requestId}` });
     return reply
-      .setCookie(REQUEST_COOKIE_PREFIX + requestId, 'pending', { path: '/' })
+      .header('set-cookie', formatCookie(REQUEST_COOKIE_PREFIX + requestId, 'pending', '/'))
       .redirect(`${context.origins.idpOrigin}${SSO_PATH}?${query}`);
   }
 
@@ -40,7 +41,7 @@ export function registerManabaSite(app: FastifyInstance, context: MockContext): 
     if (fault === 'local_login_page' || fault === 'password_form_on_manaba') {
       return reply.redirect('/ct/login');
     }
-    const sessionId = request.cookies[SESSION_COOKIE_NAME] ?? '';
+    const sessionId = readCookies(request)[SESSION_COOKIE_NAME] ?? '';
     if (generationBySessionId.get(sessionId) !== sessionGeneration) {
       return redirectToIdp(request, reply);
     }
@@ -64,14 +65,14 @@ export function registerManabaSite(app: FastifyInstance, context: MockContext): 
       const requestCookieName = REQUEST_COOKIE_PREFIX + requestId;
       const targetPath = targetPathByRequestId.get(requestId);
       const isAssertionValid = context.pendingAssertions.delete(SAMLResponse);
-      if (!isAssertionValid || !targetPath || !request.cookies[requestCookieName]) {
+      if (!isAssertionValid || !targetPath || !readCookies(request)[requestCookieName]) {
         return sendMessagePage(reply, 500, 'Invalid SAML response');
       }
       const sessionId = randomUUID();
       generationBySessionId.set(sessionId, context.state.sessionGeneration);
       return reply
-        .clearCookie(requestCookieName, { path: '/' })
-        .setCookie(SESSION_COOKIE_NAME, sessionId, { path: '/', httpOnly: true })
+        .header('set-cookie', formatExpiredCookie(requestCookieName, '/'))
+        .header('set-cookie', formatCookie(SESSION_COOKIE_NAME, sessionId, '/'))
         .redirect(targetPath);
     },
   );

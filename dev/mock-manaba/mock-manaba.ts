@@ -1,8 +1,8 @@
 import type { Instant } from '@campus/domain/time';
-import fastifyCookie from '@fastify/cookie';
 import fastifyFormbody from '@fastify/formbody';
 import { fastify, type FastifyInstance } from 'fastify';
 
+import { readCookies } from './cookies.ts';
 import { registerIdpSite } from './idp-site.ts';
 import type { ListLayout } from './manaba-pages.ts';
 import { registerManabaSite } from './manaba-site.ts';
@@ -77,11 +77,11 @@ export async function startMockManaba(now: Instant): Promise<MockManaba> {
 
 async function createSite(site: SiteName, requests: RecordedRequest[]): Promise<FastifyInstance> {
   const app = fastify({ forceCloseConnections: true });
-  await app.register(fastifyCookie);
   await app.register(fastifyFormbody);
-  app.addHook<{ Body: FormFields | undefined }>('preHandler', async ({ url, cookies, body }) => {
-    const hasPassword = body?.j_password !== undefined;
-    requests.push({ site, url, cookieNames: Object.keys(cookies), hasPassword });
+  app.addHook<{ Body: FormFields | undefined }>('preHandler', async (request) => {
+    const hasPassword = request.body?.j_password !== undefined;
+    const cookieNames = Object.keys(readCookies(request));
+    requests.push({ site, url: request.url, cookieNames, hasPassword });
   });
   return app;
 }

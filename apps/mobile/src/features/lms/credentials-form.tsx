@@ -14,6 +14,7 @@ import type { LmsCredentials } from '../../data/lms/lms-source';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { ListGroup } from '../../ui/list-group';
+import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { Footnote } from './footnote';
 
@@ -97,9 +98,14 @@ export function CredentialsForm(props: CredentialsFormProps) {
           }
         />
       </ListGroup>
-      <Footnote text={t(isSubmitting ? 'lms.signingIn' : 'lms.userIdHint')} />
+      <Footnote text={t('lms.userIdHint')} />
       {banner}
       <Button label={submitLabel} isLoading={isSubmitting} onPress={() => submit()} />
+      {isSubmitting && (
+        <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
+          {t('lms.signingIn')}
+        </Text>
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { SPACING } from '../../ui/tokens';
 /** Follows a `ListGroup`, closer than the screen's gap. */
 export function Footnote({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.footnote}>
+    <Text variant="caption" color="textSecondary" style={styles.footnote}>
       {text}
     </Text>
   );

@@ -14,7 +14,7 @@ export function LmsLinkScreen() {
   const linkAction = useLinkAccount();
 
   return (
-    <StackScreen title={t('lms.title')}>
+    <StackScreen title={t('lms.title')} navigation="close">
       <QueryState query={linkQuery}>
         {(link) =>
           link === null || link.syncState === 'auth_failed' ? (

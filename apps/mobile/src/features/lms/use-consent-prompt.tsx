@@ -1,10 +1,9 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useConfirm } from '../../ui/confirm';
-import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
-import { RADII, SPACING } from '../../ui/tokens';
+import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
 
 const TRANSLATED_ATTRIBUTE_NAMES = ['uid', 'mail', 'displayName'] as const;
 
@@ -23,7 +22,6 @@ export function useConsentPrompt(): (attributeNames: string[]) => Promise<boolea
 
 function AttributeList({ attributeNames }: { attributeNames: string[] }) {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   function formatAttribute(attributeName: string): string {
     const translatedName = TRANSLATED_ATTRIBUTE_NAMES.find((name) => name === attributeName);
@@ -31,21 +29,10 @@ function AttributeList({ attributeNames }: { attributeNames: string[] }) {
   }
 
   return (
-    <View style={styles.list}>
+    <ListGroup>
       {attributeNames.map((attributeName) => (
-        <Text key={attributeName} weight="semibold">
-          {formatAttribute(attributeName)}
-        </Text>
+        <ListRow key={attributeName} icon={CheckIcon} title={formatAttribute(attributeName)} />
       ))}
-    </View>
+    </ListGroup>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  list: {
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    borderRadius: RADII.banner,
-    backgroundColor: colors.background,
-  },
-}));

@@ -8,7 +8,7 @@ export const lmsText = defineText({
     relinkHeadline: 'Sign in to manaba again',
     relinkIntroduction: 'Syncing is paused until you enter your current password.',
     userId: 'UTID or UTID-NAME',
-    userIdPlaceholder: 's1234567',
+    userIdPlaceholder: 'e.g. s1234567',
     userIdHint: 'Use your 13-digit UTID, or “s” and 7 digits. Your student number won’t work.',
     userIdInvalid: 'Enter 13 digits, or “s” and 7 digits.',
     password: 'Password',
@@ -41,7 +41,7 @@ export const lmsText = defineText({
       unsupported_page: {
         title: 'This sign-in page isn’t supported',
         message:
-          'The university asked for something extra, such as a one-time code. Sign in to manaba in your browser, then try again.',
+          'The university asked for something extra, such as a one-time code. Check that you can sign in from your browser.',
       },
       consent_required: {
         title: 'The university needs your consent',
@@ -103,8 +103,9 @@ export const lmsText = defineText({
     relinkHeadline: 'もう一度\nログインしてください',
     relinkIntroduction: '同期を止めています。\n今のパスワードを入力すると再開します。',
     userId: '統一認証ID',
-    userIdPlaceholder: 's1234567',
-    userIdHint: '13桁の UTID か、s＋数字7桁の UTID-NAME を入力します。学籍番号ではありません。',
+    userIdPlaceholder: '例: s1234567',
+    userIdHint:
+      'ID は UTID（数字13桁）か UTID-NAME（s＋7桁）です。\n学籍番号ではログインできません。',
     userIdInvalid: '数字13桁か、s＋数字7桁で入力してください。',
     password: 'パスワード',
     passwordRequired: 'パスワードを入力してください。',
@@ -136,11 +137,11 @@ export const lmsText = defineText({
       unsupported_page: {
         title: 'このログイン画面には未対応です',
         message:
-          'ワンタイムコードなど追加の操作が必要です。ブラウザで manaba にログインしてから、もう一度お試しください。',
+          'ワンタイムコードなど、追加の操作を求められました。ブラウザでログインできるか確認してください。',
       },
       consent_required: {
         title: '大学のログイン画面で同意が必要です',
-        message: '「今すぐ同期」から内容を確認すると、同期を再開できます。',
+        message: '「今すぐ同期」から内容を確認してください。',
       },
       list_not_found: {
         title: '課題一覧が見つかりません',
@@ -158,7 +159,7 @@ export const lmsText = defineText({
     },
     consent: {
       title: 'manaba への情報提供',
-      message: '大学の統一認証システムが、次の情報を manaba に渡してよいか確認しています。',
+      message: 'ログインを続けると、大学の統一認証システムから manaba に次の情報が渡されます。',
       agree: '同意する',
       attribute: { uid: 'ユーザーID', mail: 'メールアドレス', displayName: '氏名' },
     },
