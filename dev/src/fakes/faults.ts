@@ -7,6 +7,7 @@ export type Sources = Pick<Services, 'sharedData' | 'bus' | 'lms'>;
 
 const API_FAILURE = { kind: 'network' } as const;
 const LMS_FAILURE = { kind: 'error', reason: 'network' } as const;
+const STALLED_PROGRESS = { loadedBytes: 6_000_000, totalBytes: null };
 
 export function waitForever(): Promise<never> {
   return new Promise(() => {});
@@ -27,9 +28,13 @@ export function injectSourceFaults(sources: Sources, conditions: Store<Condition
   }
 
   const { sharedData, bus, lms } = sources;
+  const fetchCourses = wrapRequest('courses', sharedData.fetchCourses, API_FAILURE);
   return {
     sharedData: {
-      fetchCourses: wrapRequest('courses', sharedData.fetchCourses, API_FAILURE),
+      fetchCourses(academicYear, cursor, onProgress) {
+        if (conditions.getState().sourceFaults.courses === 'hang') onProgress?.(STALLED_PROGRESS);
+        return fetchCourses(academicYear, cursor, onProgress);
+      },
       fetchExams: wrapRequest('exams', sharedData.fetchExams, API_FAILURE),
       fetchRestaurants: wrapRequest('restaurants', sharedData.fetchRestaurants, API_FAILURE),
       fetchQuests: wrapRequest('quests', sharedData.fetchQuests, API_FAILURE),
