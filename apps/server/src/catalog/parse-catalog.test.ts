@@ -132,6 +132,29 @@ describe('faults', () => {
     );
   });
 
+  it.each([';', '\t'])(
+    'names the expected delimiter for a file that uses %j',
+    async (delimiter) => {
+      const file = Buffer.from(CSV_TEXT.replaceAll('","', `"${delimiter}"`));
+      await expect(parseCatalog(file, 2026)).rejects.toThrow('CSV file with comma delimiters');
+    },
+  );
+
+  it('rejects text whose encoding is not recognized', async () => {
+    const file = Buffer.from(
+      formatCsv([buildCatalogRow({ titleEn: '\x1B[1mInformation Theory' })]),
+    );
+    await expect(parseCatalog(file, 2026)).rejects.toThrow('has a character that is not text.');
+  });
+
+  it('rejects a sheet with a stray cell far outside the table', async () => {
+    const sheet = Buffer.from('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
+    const file = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': sheet }));
+    await expect(parseCatalog(file, 2026)).rejects.toThrow(
+      'Cell XFD1048576 extends a sheet to over 5000000 cells.',
+    );
+  });
+
   it('rejects a truncated XLSX file', async () => {
     const file = await buildXlsxFile([CATALOG_HEADER, ROW]);
     await expect(parseCatalog(file.subarray(0, 900), 2026)).rejects.toThrow(

@@ -23,7 +23,8 @@ export type Catalog = {
 const CODE_PATTERN = /^[0-9A-Z]{7}$/;
 const CREDITS_PATTERN = /^\d{1,2}(\.\d+)?$/;
 const UNKNOWN_CREDITS_PATTERN = /^[?—―-]?$/;
-const UNDECODED_CHARACTER_PATTERN = /[\0\uFFFD\p{Surrogate}]/u;
+// C1 control characters are the result of decoding with the wrong encoding.
+const UNDECODED_CHARACTER_PATTERN = /[\0\x80-\x9F\uFFFD\p{Surrogate}]/u;
 
 /** Parses a KdB export. Every fault of the file is thrown as a `CatalogImportError`. */
 export async function parseCatalog(file: Buffer, academicYear: number): Promise<Catalog> {
@@ -52,7 +53,7 @@ export async function parseCatalog(file: Buffer, academicYear: number): Promise<
   const courses = [...courseByCode.values()];
   if (courses.length === 0) {
     throw new CatalogImportError(
-      'The file has no course row. Expected a KdB export as XLSX or comma-separated CSV.',
+      'The file has no course row. Expected a KdB export as CSV, or in the first sheet of an XLSX file.',
     );
   }
   return { courses, unknownLabels: listUnknownLabels(courses), skippedRowNumbers };
