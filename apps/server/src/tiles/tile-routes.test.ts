@@ -30,8 +30,8 @@ describe('GET /tiles/style.json', () => {
   });
 
   it.each([
-    ['light', '#F5F4F9'],
-    ['dark', '#15131C'],
+    ['light', '#F1EFF6'],
+    ['dark', '#262332'],
   ])('paints the %s background %s', async (theme, expectedColor) => {
     const app = await buildTileApp();
 

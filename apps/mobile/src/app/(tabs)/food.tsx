@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '../../features/shell/failure-screens';
+export { FoodScreen as default } from '../../features/restaurants/food-screen';
