@@ -32,7 +32,8 @@ export async function createPreview(
   scenario: Scenario,
   persistence: Persistence,
 ): Promise<Preview> {
-  const conditions = createPersistedStore('conditions', DEFAULT_CONDITIONS, persistence);
+  const initialConditions = { ...DEFAULT_CONDITIONS, now: scenario.now ?? null };
+  const conditions = createPersistedStore('conditions', initialConditions, persistence);
   const deviceActivity = createStore<DeviceActivity>({
     isSplashScreenVisible: true,
     externalRequest: null,
