@@ -1,7 +1,7 @@
 import type { LmsResult } from '@campus/domain/lms/lms-result';
 import type { LmsSource } from '@campus/mobile/src/data/lms/lms-source.ts';
 import { createManabaClient } from '@campus/mobile/src/data/lms/manaba/manaba-client.ts';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { startMockManaba, type MockManaba } from './mock-manaba.ts';
 import { SAMPLE_CREDENTIALS, type MockFault } from './mock-state.ts';
@@ -16,7 +16,10 @@ beforeEach(async () => {
   client = createManabaClient({ ...mock.origins, fetch, getNow: () => NOW });
 });
 
-afterEach(() => mock.close());
+afterEach(async () => {
+  vi.unstubAllEnvs();
+  await mock.close();
+});
 
 function signIn(password = SAMPLE_CREDENTIALS.password): Promise<LmsResult> {
   return client.signIn({ ...SAMPLE_CREDENTIALS, password }, { isConsentGranted: false });
@@ -51,6 +54,14 @@ describe('sign-in', () => {
     mock.updateState({ password });
     expect(await signIn(password)).toMatchObject({ kind: 'listed' });
   });
+
+  it.each(['Asia/Tokyo', 'UTC', 'America/Los_Angeles'])(
+    'reads a deadline as Japan time on a device in %s',
+    async (timeZone) => {
+      vi.stubEnv('TZ', timeZone);
+      expect(await signIn()).toHaveProperty('items.0.dueAt', Date.UTC(2027, 0, 26, 14, 55));
+    },
+  );
 
   it('posts a rejected password exactly once', async () => {
     expect(await signIn('wrong')).toEqual({ kind: 'auth_failed' });

@@ -4,7 +4,7 @@ export const lmsText = defineText({
   en: {
     title: 'manaba',
     headline: 'Get your assignments\nautomatically',
-    introduction: 'Link once, and new work and deadline changes from manaba will find you.',
+    introduction: 'Link manaba once to hear about new work and changed deadlines.',
     relinkHeadline: 'Sign in to manaba again',
     relinkIntroduction: 'Syncing is paused until you enter your current password.',
     userId: 'UTID or UTID-NAME',
@@ -104,8 +104,7 @@ export const lmsText = defineText({
     relinkIntroduction: '同期を止めています。\n今のパスワードを入力すると再開します。',
     userId: '統一認証ID',
     userIdPlaceholder: '例: s1234567',
-    userIdHint:
-      'ID は UTID（数字13桁）か UTID-NAME（s＋7桁）です。\n学籍番号ではログインできません。',
+    userIdHint: 'ID は13桁の UTID か、s＋7桁の UTID-NAME。\n学籍番号ではログインできません。',
     userIdInvalid: '数字13桁か、s＋数字7桁で入力してください。',
     password: 'パスワード',
     passwordRequired: 'パスワードを入力してください。',

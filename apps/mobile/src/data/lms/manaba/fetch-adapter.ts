@@ -2,8 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import { ManabaError } from './manaba-error.ts';
 
-/** About 3,000 assignments. */
-export const MAX_PAGE_BYTE_COUNT = 2 * 1024 * 1024;
+const MAX_PAGE_BYTE_COUNT = 2 * 1024 * 1024;
 
 type FetchResponse = Pick<Response, 'status' | 'statusText' | 'headers' | 'body'>;
 

@@ -43,6 +43,8 @@ export function createHttpSession(options: HttpSessionOptions): HttpSession {
       data: fields?.toString(),
       headers: {
         Accept: 'text/html',
+        // A list from the system's HTTP cache would mark newer items done.
+        'Cache-Control': 'no-cache',
         Cookie: cookieJar.getCookieHeader(url),
         'Content-Type': fields ? 'application/x-www-form-urlencoded' : null,
       },
