@@ -8,7 +8,10 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{packages,apps/server,dev}/**/*.test.ts'],
+          include: [
+            '{packages,apps/server,dev}/**/*.test.ts',
+            'apps/mobile/scripts/**/*.test.{ts,mts}',
+          ],
           exclude: ['**/node_modules/**', REAL_DATA_TESTS],
           testTimeout: 30_000,
           hookTimeout: 60_000,

@@ -33,6 +33,12 @@ export function toIsoString(instant: Instant): string {
   return `${new Date(instant + JAPAN_OFFSET_MS).toISOString().slice(0, 19)}+09:00`;
 }
 
+/** Checks text from outside the app, such as a link's parameter. */
+export function isLocalDate(text: string): boolean {
+  const instant = toInstant(text);
+  return !Number.isNaN(instant) && toLocalDate(instant) === text;
+}
+
 export function toMinuteOfDay(time: LocalTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

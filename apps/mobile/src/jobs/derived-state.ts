@@ -5,9 +5,11 @@ import { readDerivedSources } from './derived-sources';
 import { createReminderScheduler } from './reminders/reminder-scheduler';
 import { runLogged } from './run-logged';
 import { createSerialRunner } from './serial-runner';
+import { createWidgetUpdater } from './widget/widget-updater';
 
 function subscribeDerivedState(context: AppContext): () => Promise<void> {
   const reminderScheduler = createReminderScheduler(context.services.notifications);
+  const updateWidget = createWidgetUpdater(context.services.widget);
 
   async function applyDerivedState(): Promise<void> {
     const sources = await readDerivedSources(context);
@@ -15,6 +17,7 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
     await runLogged(context, 'reminders', () =>
       reminderScheduler.applyReminders(planReminders(sources, now), formatters, now),
     );
+    await runLogged(context, 'widget', () => updateWidget(sources));
   }
 
   const refresh = createSerialRunner(() => runLogged(context, 'derived state', applyDerivedState));

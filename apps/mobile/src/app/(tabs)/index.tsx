@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '../../features/shell/failure-screens';
+export { TimetableScreen as default } from '../../features/timetable/timetable-screen';

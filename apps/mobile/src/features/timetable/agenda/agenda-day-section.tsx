@@ -1,0 +1,129 @@
+import type { RegistrationLookup } from '@campus/domain/assignments/assignment-course';
+import { getAssignmentPath, getOccurrencePath } from '@campus/domain/item-paths';
+import { countDaysBetween, toInstant, toLocalTime } from '@campus/domain/time';
+import { isCanceledClass, type AgendaDay, type AgendaEntry } from '@campus/domain/timetable/agenda';
+import { router } from 'expo-router';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { useToday } from '../../../data/device-hooks';
+import { useSettings } from '../../../data/settings/settings-hooks';
+import { useFormatters } from '../../../i18n/i18n-provider';
+import { Badge } from '../../../ui/badge';
+import { Icon } from '../../../ui/icon';
+import { ListGroup } from '../../../ui/list-group';
+import { ListRow } from '../../../ui/list-row';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { RADII, SPACING } from '../../../ui/tokens';
+import { getDayLabel } from '../day-labels';
+import { AgendaRow } from './agenda-row';
+
+function OccurrenceRow({ occurrence, transfer }: AgendaEntry) {
+  const styles = useStyles();
+  const { t, joinParts, formatLocalTime, formatTime, formatOccurrenceTitle, formatPeriods } =
+    useFormatters();
+  const { travelMode } = useSettings();
+  const isCanceled = isCanceledClass(occurrence);
+  const isExam = occurrence.kind === 'event' && occurrence.event.kind === 'exam';
+
+  return (
+    <View>
+      {transfer && (
+        <View style={styles.transfer}>
+          <Icon icon={TriangleAlertIcon} size={14} color="warning" />
+          <Text variant="caption" weight="bold" color="warning" style={styles.transferText}>
+            {t(`timetable.agenda.tightTransfer.${travelMode}`, {
+              travelMinutes: String(transfer.travelMinutes),
+              breakMinutes: String(transfer.breakMinutes),
+            })}
+          </Text>
+        </View>
+      )}
+      <AgendaRow
+        time={formatLocalTime(toLocalTime(occurrence.startsAt))}
+        timeCaption={formatTime(occurrence.endsAt)}
+        hue={occurrence.hue}
+        title={formatOccurrenceTitle(occurrence)}
+        subtitle={joinParts([
+          occurrence.kind === 'course' && formatPeriods(occurrence),
+          occurrence.room,
+        ])}
+        isCanceled={isCanceled}
+        badges={
+          <>
+            {isCanceled && <Badge label={t('timetable.agenda.canceled')} />}
+            {isExam && <Badge label={t('timetable.agenda.exam')} tint="danger" />}
+          </>
+        }
+        onPress={() => router.push(getOccurrencePath(occurrence))}
+      />
+    </View>
+  );
+}
+
+type Props = { day: AgendaDay; findRegistration: RegistrationLookup };
+
+export function AgendaDaySection({ day, findRegistration }: Props) {
+  const formatters = useFormatters();
+  const { t, joinParts, formatDate, formatRelativeDate, formatTime, formatCourseTitle } =
+    formatters;
+  const today = useToday();
+  const { academicDay, entries, dueAssignments } = day;
+  const { date } = academicDay;
+  const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
+
+  return (
+    <Section
+      title={joinParts([
+        isNearToday && formatRelativeDate(date, toInstant(today)),
+        formatDate(date),
+      ])}
+      detail={getDayLabel(academicDay, formatters)?.long}
+      color={academicDay.kind === 'substitute' ? 'warning' : date === today ? 'accent' : undefined}
+    >
+      <ListGroup>
+        {entries.map((entry) => (
+          <OccurrenceRow key={entry.occurrence.key} {...entry} />
+        ))}
+        {dueAssignments.map((assignment) => {
+          const registration = findRegistration(assignment);
+          return (
+            <AgendaRow
+              key={assignment.id}
+              time={formatTime(assignment.dueAt)}
+              timeCaption={t('timetable.agenda.due')}
+              hue={registration?.hue ?? 'neutral'}
+              title={assignment.title}
+              subtitle={
+                registration
+                  ? formatCourseTitle(registration.course)
+                  : (assignment.courseTitle ?? '')
+              }
+              onPress={() => router.push(getAssignmentPath(assignment.id))}
+            />
+          );
+        })}
+        {entries.length + dueAssignments.length === 0 && (
+          <ListRow title={t('timetable.agenda.emptyDay')} titleColor="textSecondary" />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  transfer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: SPACING.md,
+    marginTop: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: RADII.cell,
+    backgroundColor: colors.warningBackground,
+  },
+  transferText: { flex: 1 },
+}));

@@ -1,0 +1,86 @@
+import { createRegistrationLookup } from '@campus/domain/assignments/assignment-course';
+import { addDays, isLocalDate } from '@campus/domain/time';
+import { listAgendaDays, type AgendaDay } from '@campus/domain/timetable/agenda';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import CoffeeIcon from 'lucide-react-native/icons/coffee';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAssignmentsQuery } from '../../../data/assignments/assignment-hooks';
+import { useBuildingsQuery } from '../../../data/content/content-queries';
+import { useToday } from '../../../data/device-hooks';
+import { useSettings } from '../../../data/settings/settings-hooks';
+import { useTimetable } from '../../../data/timetable/timetable-hooks';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { IconButton } from '../../../ui/icon-button';
+import { StackScreen } from '../../../ui/stack-screen';
+import { AgendaDaySection } from './agenda-day-section';
+
+const PAGE_DAY_COUNT = 14;
+
+function hasItems({ entries, dueAssignments }: AgendaDay): boolean {
+  return entries.length + dueAssignments.length > 0;
+}
+
+function isException({ academicDay }: AgendaDay): boolean {
+  return academicDay.kind === 'no_class' || academicDay.kind === 'substitute';
+}
+
+export function AgendaScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { date = today } = useLocalSearchParams<{ date?: string }>();
+  const startDate = isLocalDate(date) ? date : today;
+  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
+  const timetable = useTimetable();
+  const { travelMode } = useSettings();
+  const assignments = useAssignmentsQuery().data ?? [];
+  const buildings = useBuildingsQuery().data?.items ?? [];
+
+  const range = { startDate, endDate: addDays(startDate, dayCount - 1) };
+  const days = listAgendaDays(timetable, assignments, range, { buildings, travelMode });
+  const findRegistration = createRegistrationLookup(timetable.registrations);
+  const addEvent = (): void => router.push(`/event/new?date=${startDate}`);
+
+  return (
+    <StackScreen
+      title={t('timetable.agenda.title')}
+      action={
+        <IconButton
+          icon={PlusIcon}
+          label={t('timetable.addEvent')}
+          variant="primary"
+          onPress={addEvent}
+        />
+      }
+    >
+      {days.some(hasItems) ? (
+        days
+          .filter((day, index) => index === 0 || hasItems(day) || isException(day))
+          .map((day) => (
+            <AgendaDaySection
+              key={day.academicDay.date}
+              day={day}
+              findRegistration={findRegistration}
+            />
+          ))
+      ) : (
+        <EmptyState
+          icon={CoffeeIcon}
+          title={t('timetable.agenda.emptyTitle')}
+          hint={t('timetable.agenda.emptyHint')}
+          action={{ label: t('timetable.addEvent'), icon: CalendarPlusIcon, onPress: addEvent }}
+        />
+      )}
+      <Button
+        label={t('timetable.agenda.showMore')}
+        variant="plain"
+        size="medium"
+        onPress={() => setDayCount(dayCount + PAGE_DAY_COUNT)}
+      />
+    </StackScreen>
+  );
+}

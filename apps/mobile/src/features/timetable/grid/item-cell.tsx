@@ -1,0 +1,144 @@
+import type { Weekday } from '@campus/domain/time';
+import type { GridCell } from '@campus/domain/timetable/week-grid';
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../../i18n/i18n-provider';
+import { Icon } from '../../../ui/icon';
+import { Pressable } from '../../../ui/pressable';
+import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
+import { createThemedStyles, useTheme } from '../../../ui/theme';
+import { RADII, TEXT_VARIANTS } from '../../../ui/tokens';
+import type { RowLayout } from './grid-layout';
+import { summarizeItem } from './item-summary';
+
+const MAX_CELL_TEXT_SCALE = 1.2;
+const CELL_PADDING = 4;
+const FOOTER_ROW_HEIGHT = 17;
+
+type Props = {
+  cell: GridCell;
+  day: Weekday;
+  layout: RowLayout;
+  /** The course does not meet on this date. */
+  isDimmed: boolean;
+  onPress: (cell: GridCell) => void;
+};
+
+export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const { t, language, formatWeekday, formatPeriods } = formatters;
+  const { title, detail, hue, notice } = summarizeItem(cell.item, formatters);
+  const tint = useTheme().tints[hue];
+  const textScale = Math.min(useTextScale(), MAX_CELL_TEXT_SCALE);
+  const isEvent = cell.item.kind === 'event';
+  const isShared = cell.laneCount > 1;
+  const textColor = isDimmed ? 'textSecondary' : isEvent ? 'text' : hue;
+
+  const eventTitles = cell.overlappingEvents.map((event) => event.title).join(', ');
+  const label = [
+    formatWeekday(day, 'long'),
+    formatPeriods(cell),
+    title,
+    detail,
+    notice,
+    eventTitles && t('timetable.alsoEvents', { titles: eventTitles }),
+  ];
+  const visibleDetail = isShared ? null : detail;
+  const titleHeight = layout.height - 2 * CELL_PADDING - (visibleDetail ? FOOTER_ROW_HEIGHT : 0);
+  const lineCount = Math.floor(titleHeight / (TEXT_VARIANTS.badge.lineHeight * textScale));
+
+  return (
+    <Pressable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(cell)}
+      style={[
+        styles.cell,
+        layout,
+        {
+          left: `${(100 * cell.laneIndex) / cell.laneCount}%`,
+          width: `${100 / cell.laneCount - (isShared ? 2 : 0)}%`,
+        },
+      ]}
+    >
+      <View
+        style={[
+          styles.fill,
+          isEvent ? [styles.outline, { borderColor: tint.base }] : { backgroundColor: tint.fill },
+          isDimmed && styles.dimmed,
+        ]}
+      />
+      <Text
+        variant="badge"
+        size={language === 'en' || isShared ? 10 : undefined}
+        weight={language === 'en' ? 'semibold' : 'bold'}
+        color={textColor}
+        maxScale={MAX_CELL_TEXT_SCALE}
+        numberOfLines={Math.max(1, lineCount)}
+        style={language === 'en' && styles.condensed}
+      >
+        {title}
+      </Text>
+      {visibleDetail && (
+        <View style={[styles.detail, isEvent && { backgroundColor: tint.fill }]}>
+          <Text
+            variant="badge"
+            size={10}
+            color={isDimmed ? textColor : hue}
+            maxScale={1.1}
+            numberOfLines={1}
+          >
+            {visibleDetail}
+          </Text>
+        </View>
+      )}
+      {(notice || eventTitles) && (
+        <View style={[styles.marker, notice !== null && styles.noticeMarker]}>
+          <Icon
+            icon={notice ? CircleAlertIcon : CalendarClockIcon}
+            size={11}
+            color="surface"
+            strokeWidth={2.6}
+          />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  cell: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingHorizontal: CELL_PADDING,
+    paddingTop: CELL_PADDING + 1,
+    paddingBottom: CELL_PADDING - 1,
+  },
+  fill: { position: 'absolute', inset: 0, borderRadius: RADII.cell },
+  outline: { borderWidth: 1.5, backgroundColor: colors.surface },
+  dimmed: { opacity: 0.45 },
+  condensed: { letterSpacing: -0.3, marginHorizontal: -1 },
+  detail: {
+    alignItems: 'center',
+    marginHorizontal: -1,
+    paddingHorizontal: 2,
+    paddingVertical: 1,
+    borderRadius: 7,
+    backgroundColor: `${colors.surface}${colorScheme === 'dark' ? '80' : 'B3'}`,
+  },
+  marker: {
+    position: 'absolute',
+    top: -4,
+    right: -3,
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.accent,
+  },
+  noticeMarker: { backgroundColor: colors.warning },
+}));
