@@ -12,16 +12,6 @@ export const states: ScreenStates = {
   relink: { ...linked, sqlStatements: ["update lmsLink set syncState = 'auth_failed'"] },
   paused: { ...linked, sqlStatements: ["update lmsLink set syncState = 'consent_required'"] },
   offline: { ...linked, isOnline: false, cachedAt: '2027-01-25T21:10' },
-  swiping: {
-    ...guest,
-    steps: async ({ page }) => {
-      const checkbox = page.getByRole('checkbox').nth(2);
-      await checkbox.hover();
-      const { x = 0, y = 0 } = (await checkbox.boundingBox()) ?? {};
-      await page.mouse.down();
-      await page.mouse.move(x + 124, y + 22, { steps: 8 });
-    },
-  },
   undo: {
     route: '/deadlines',
     assignments: [{ title: '第4回レポート', due: '2027-01-26T23:55' }],

@@ -40,33 +40,35 @@ function TabButton({ label, icon, badgeCount = 0, isSelected, onPress, accessibi
   const color = isSelected ? 'accent' : 'textSecondary';
 
   return (
-    <Pressable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={accessibilityLabel ?? label}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon icon={icon} size={22} color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <Text variant="badge" color="surface" maxScale={1}>
-              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-            </Text>
-          </View>
-        )}
-      </View>
-      <Text
-        variant="badge"
-        weight={isSelected ? 'bold' : 'semibold'}
-        color={color}
-        maxScale={1.1}
-        numberOfLines={1}
+    <View style={styles.cell}>
+      <Pressable
+        role="tab"
+        aria-selected={isSelected}
+        aria-label={accessibilityLabel ?? label}
+        onPress={onPress}
+        style={styles.tab}
       >
-        {label}
-      </Text>
-    </Pressable>
+        <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+          <Icon icon={icon} size={22} color={color} />
+        </View>
+        <Text
+          variant="badge"
+          weight={isSelected ? 'bold' : 'semibold'}
+          color={color}
+          maxScale={1.1}
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      </Pressable>
+      {badgeCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text variant="badge" color="surface" maxScale={1}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -78,7 +80,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, height: TAB_BAR_HEIGHT, paddingTop: 6 },
+  cell: { flex: 1 },
+  tab: { alignItems: 'center', gap: 2, height: TAB_BAR_HEIGHT, paddingTop: 6 },
   indicator: {
     width: 56,
     height: 30,
@@ -90,8 +93,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedIndicator: { backgroundColor: colors.accentBackground },
   badge: {
     position: 'absolute',
-    top: -2,
-    left: 34,
+    top: 4,
+    left: '50%',
+    marginLeft: 6,
+    pointerEvents: 'none',
     minWidth: 18,
     height: 18,
     alignItems: 'center',

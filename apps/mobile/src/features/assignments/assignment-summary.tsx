@@ -1,4 +1,5 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
+import { getAssignmentPath } from '@campus/domain/item-paths';
 import { router } from 'expo-router';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -43,7 +44,7 @@ export function AssignmentSummary({
       />
       <Pressable
         feedback="dim"
-        onPress={() => router.push({ pathname: '/assignment/[id]', params: { id } })}
+        onPress={() => router.push(getAssignmentPath(id))}
         style={[styles.details, isStacked && styles.stackedDetails]}
       >
         <View style={[styles.titles, !isStacked && styles.flexibleTitles]}>
