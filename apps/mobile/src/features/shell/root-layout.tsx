@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../ui/theme';
 import { useAppLifecycle } from './use-app-lifecycle';
@@ -27,14 +28,18 @@ export function RootLayout() {
     colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
   };
 
+  // ExpoRoot provides insets of its own, which are zero outside a phone.
   return (
-    <ThemeProvider value={navigationTheme}>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          animation: TASK_ROUTES.has(route.name) ? 'slide_from_bottom' : 'default',
-        })}
-      />
-    </ThemeProvider>
+    <SafeAreaProvider>
+      {' '}
+      <ThemeProvider value={navigationTheme}>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            animation: TASK_ROUTES.has(route.name) ? 'slide_from_bottom' : 'default',
+          })}
+        />
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

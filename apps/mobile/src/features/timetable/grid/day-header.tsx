@@ -18,14 +18,16 @@ type Props = { gridDay: GridDay; label: DayLabel | null; isToday: boolean };
 
 export function DayHeader({ gridDay, label, isToday }: Props) {
   const styles = useStyles();
-  const { t, formatDate, formatWeekday } = useFormatters();
+  const { t, formatWeekday } = useFormatters();
   const { academicDay, hiddenEventCount } = gridDay;
   const { date } = academicDay;
   const secondaryColor = isToday ? 'onAccent' : 'textSecondary';
   const accessibilityLabel = [
-    formatDate(date),
+    formatWeekday(getWeekday(date)),
+    Number(date.slice(8)),
+    label?.short,
+    label?.long !== label?.short && label?.long,
     isToday && t('format.today'),
-    label?.long,
     hiddenEventCount > 0 && t('timetable.hiddenEvents', { count: hiddenEventCount }),
   ];
 
