@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '../../features/shell/failure-screens';
+export { BusScreen as default } from '../../features/bus/bus-screen';

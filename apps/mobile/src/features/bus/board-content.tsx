@@ -1,0 +1,84 @@
+import type { Board } from '@campus/domain/bus/board';
+import type { ScheduleIndex } from '@campus/domain/bus/schedule-index';
+import { router } from 'expo-router';
+import BusFrontIcon from 'lucide-react-native/icons/bus-front';
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
+import MoonIcon from 'lucide-react-native/icons/moon';
+import SearchIcon from 'lucide-react-native/icons/search';
+import { View } from 'react-native';
+
+import { Banner } from '../../ui/banner';
+import { EmptyState } from '../../ui/empty-state';
+import { Text } from '../../ui/text';
+import { AlertBanner } from './alert-banner';
+import { useBusFormatters } from './bus-formatters';
+import { DirectionCard } from './direction-card';
+import type { RealtimeStatus } from './realtime-status';
+
+type BoardContentProps = { index: ScheduleIndex; board: Board; status: RealtimeStatus };
+
+export function NoDepartures() {
+  const { t } = useBusFormatters();
+  return (
+    <EmptyState
+      icon={BusFrontIcon}
+      title={t('bus.noDepartures')}
+      hint={t('bus.noDeparturesHint')}
+      action={{
+        label: t('bus.findStop'),
+        icon: SearchIcon,
+        onPress: () => router.navigate('/bus-stops'),
+      }}
+    />
+  );
+}
+
+export function BoardContent({ index, board, status }: BoardContentProps) {
+  const { t, formatName, formatTimetableDate } = useBusFormatters();
+  const sources = board.feeds.map((feed) =>
+    t('bus.timetableSource', {
+      operator: formatName(feed),
+      date: formatTimetableDate(feed.timetableDate),
+    }),
+  );
+  const footnotes = status.kind === 'schedule_only' ? [t('bus.scheduleOnly'), ...sources] : sources;
+
+  return (
+    <>
+      {board.expiredFeeds.map((feed) => (
+        <Banner
+          key={feed.id}
+          tone="warning"
+          icon={CalendarXIcon}
+          title={t('bus.expired')}
+          message={t('bus.expiredMessage', {
+            operator: formatName(feed),
+            date: formatTimetableDate(feed.endDate),
+          })}
+        />
+      ))}
+      {board.hasServiceEnded && (
+        <Banner
+          tone="accent"
+          icon={MoonIcon}
+          title={t('bus.serviceEnded')}
+          message={t('bus.serviceEndedMessage')}
+        />
+      )}
+      {board.alerts.map((alert) => (
+        <AlertBanner key={alert.id} index={index} alert={alert} />
+      ))}
+      {board.directions.map((direction) => (
+        <DirectionCard key={direction.key} index={index} direction={direction} now={status.now} />
+      ))}
+      {board.directions.length === 0 && <NoDepartures />}
+      <View>
+        {footnotes.map((footnote) => (
+          <Text key={footnote} variant="caption" color="textSecondary" align="center">
+            {footnote}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}
