@@ -16,7 +16,10 @@ export async function installScenario(page: Page, getScenario: () => Scenario): 
 export function subscribeToPageErrors(page: Page, listener: (message: string) => void): void {
   page.on('pageerror', (error) => listener(`Uncaught exception: ${error.stack ?? error.message}`));
   page.on('console', (message) => {
-    if (message.type() === 'error') listener(`Console error: ${message.text()}`);
+    if (message.type() !== 'error') return;
+    // Chromium logs every 404, which is the API's answer for an unpublished calendar.
+    if (message.location().url.includes('/calendar?') && message.text().includes('404')) return;
+    listener(`Console error: ${message.text()}`);
   });
 }
 
