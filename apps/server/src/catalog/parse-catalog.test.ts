@@ -98,7 +98,6 @@ describe('faults', () => {
       'Row 2: expected 7 letters or digits in 科目番号, received "3.67E+06".',
     ],
     [buildCatalogRow({ title: '' }), 'Row 2: 科目名 of GB40601 is empty.'],
-    [buildCatalogRow({ title: '情報\0理論' }), 'Row 2: column 2 has a character that is not text.'],
     [
       buildCatalogRow({ credits: '1,5' }),
       'Row 2: expected a number such as 1.5 in 単位数, received "1,5".',
@@ -140,11 +139,16 @@ describe('faults', () => {
     },
   );
 
-  it('rejects text whose encoding is not recognized', async () => {
-    const file = Buffer.from(
-      formatCsv([buildCatalogRow({ titleEn: '\x1B[1mInformation Theory' })]),
+  it('rejects a CSV file whose encoding a control character hides', async () => {
+    const file = Buffer.from(formatCsv([buildCatalogRow({ titleEn: 'Information\x1BTheory' })]));
+    await expect(parseCatalog(file, 2026)).rejects.toThrow('it contains a control character.');
+  });
+
+  it('names a cell that an earlier decoding damaged', async () => {
+    const file = Buffer.from(formatCsv([ROW, buildCatalogRow({ title: '情報\uFFFD論' })]));
+    await expect(parseCatalog(file, 2026)).rejects.toThrow(
+      'Row 2: column 2 has a character that is not text.',
     );
-    await expect(parseCatalog(file, 2026)).rejects.toThrow('has a character that is not text.');
   });
 
   it('rejects a sheet with a stray cell far outside the table', async () => {

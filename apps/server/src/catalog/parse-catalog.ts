@@ -23,8 +23,7 @@ export type Catalog = {
 const CODE_PATTERN = /^[0-9A-Z]{7}$/;
 const CREDITS_PATTERN = /^\d{1,2}(\.\d+)?$/;
 const UNKNOWN_CREDITS_PATTERN = /^[?—―-]?$/;
-// C1 control characters are the result of decoding with the wrong encoding.
-const UNDECODED_CHARACTER_PATTERN = /[\0\x80-\x9F\uFFFD\p{Surrogate}]/u;
+const UNDECODED_CHARACTER_PATTERN = /[\0\uFFFD\p{Surrogate}]/u;
 
 /** Parses a KdB export. Every fault of the file is thrown as a `CatalogImportError`. */
 export async function parseCatalog(file: Buffer, academicYear: number): Promise<Catalog> {

@@ -5,6 +5,8 @@ import { readSheet } from 'read-excel-file/node';
 import { CatalogImportError } from './catalog-import-error.ts';
 import { expandWorkbook } from './expand-workbook.ts';
 
+// The decoder returns each byte of an unrecognized file as one character, C1 controls included.
+const BINARY_PATTERN = /[\0\x80-\x9F]/;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
 /** Returns the trimmed cells of a CSV file or of the first sheet of an XLSX file. */
@@ -24,6 +26,11 @@ export async function readRows(file: Buffer): Promise<string[][]> {
 
 function readCsvRows(file: Buffer): string[][] {
   const text = Encoding.convert(file, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  if (BINARY_PATTERN.test(text)) {
+    throw new CatalogImportError(
+      'The file is not text in CP932 or UTF-8, or it contains a control character.',
+    );
+  }
   return parse(text, {
     bom: true,
     relax_column_count: true,
