@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from './field-error';
-import { Icon, type IconComponent } from './icon';
+import { FieldIcon } from './field-icon';
+import type { IconComponent } from './icon';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
@@ -12,9 +13,11 @@ type FieldRowProps = { icon: IconComponent; label: string; error?: string; child
 export function FieldRow({ icon, label, error, children }: FieldRowProps) {
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={error === undefined ? 'textSecondary' : 'danger'} />
-      </View>
+      <FieldIcon
+        icon={icon}
+        color={error === undefined ? 'textSecondary' : 'danger'}
+        topOffset={18}
+      />
       <View style={styles.column}>
         <View style={styles.line}>
           <Text style={styles.label}>{label}</Text>
@@ -28,7 +31,6 @@ export function FieldRow({ icon, label, error, children }: FieldRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  icon: { height: 56, justifyContent: 'center' },
   column: { flex: 1 },
   line: {
     flexDirection: 'row',
@@ -36,7 +38,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingVertical: 10,
+    minHeight: 56,
+    paddingVertical: SPACING.sm,
   },
   label: { paddingVertical: 7 },
   controls: {

@@ -1,6 +1,6 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { Pressable } from './pressable';
@@ -85,7 +85,10 @@ export function ListRow({
       aria-checked={isChecked}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       style={styles.row}
     >
       {content}

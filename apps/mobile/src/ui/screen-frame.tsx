@@ -47,6 +47,7 @@ export function ScreenFrame({
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={FOCUSED_INPUT_MARGIN + (footer ? FOOTER_CLEARANCE : 0)}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from './field-error';
-import { Icon, type IconComponent } from './icon';
+import { FieldIcon } from './field-icon';
+import type { IconComponent } from './icon';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 import { SPACING } from './tokens';
@@ -41,9 +42,11 @@ export function TextField({
   return (
     <View style={styles.field}>
       {icon && (
-        <View style={isLabelVisible ? styles.centeredIcon : styles.firstLineIcon}>
-          <Icon icon={icon} color={error === undefined ? iconColor : 'danger'} />
-        </View>
+        <FieldIcon
+          icon={icon}
+          color={error === undefined ? iconColor : 'danger'}
+          topOffset={isLabelVisible ? 22 : 15}
+        />
       )}
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.column}>
@@ -91,13 +94,16 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  firstLineIcon: { height: ROW_HEIGHT, justifyContent: 'center' },
-  centeredIcon: { justifyContent: 'center' },
   leading: { flexDirection: 'row', paddingVertical: SPACING.md },
   column: { flex: 1 },
   label: { marginTop: 10, marginBottom: -SPACING.md },
   inputLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: { minHeight: ROW_HEIGHT, paddingVertical: SPACING.md },
-  multilineInput: { paddingTop: SPACING.lg, paddingBottom: SPACING.lg, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: 88,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    textAlignVertical: 'top',
+  },
   inputAboveError: { marginBottom: -SPACING.md },
 });

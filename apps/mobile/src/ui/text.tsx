@@ -20,9 +20,13 @@ type TextProps = NativeTextProps & {
   isStruckThrough?: boolean;
 };
 
-// Text of this size is already large, and doubling it leaves room for only a few characters.
-const HEADING_FONT_SIZE = 20;
-const MAX_HEADING_SCALE = 1.4;
+const TARGET_MAX_FONT_SIZE = 34;
+const MIN_SCALE_LIMIT = 1.4;
+
+/** Large text scales less, because doubling it leaves room for only a few characters a line. */
+function getScaleLimit(fontSize: number): number {
+  return Math.min(MAX_TEXT_SCALE, Math.max(MIN_SCALE_LIMIT, TARGET_MAX_FONT_SIZE / fontSize));
+}
 
 export function Text({
   variant = 'body',
@@ -39,8 +43,7 @@ export function Text({
   const theme = useTheme();
   const font = TEXT_VARIANTS[variant];
   const baseFontSize = size ?? font.fontSize;
-  const scaleLimit =
-    maxScale ?? (baseFontSize >= HEADING_FONT_SIZE ? MAX_HEADING_SCALE : MAX_TEXT_SCALE);
+  const scaleLimit = maxScale ?? getScaleLimit(baseFontSize);
   const fontSize = baseFontSize * Math.min(use(TextScaleContext), scaleLimit);
 
   return (

@@ -11,11 +11,14 @@ export type DeadlineText = { timeLeft: string; dueTime: string; color: ColorName
 export function describeDeadline(
   dueAt: Instant,
   now: Instant,
-  { t, formatTime, formatDateTime }: Formatters,
+  { t, formatTime, formatShortDate, formatMonthDay }: Formatters,
 ): DeadlineText {
   const { isOverdue, unit, count } = getTimeLeft(dueAt, now);
-  const dueTime =
-    toLocalDate(dueAt) === toLocalDate(now) ? formatTime(dueAt) : formatDateTime(dueAt);
+  const dueDate = toLocalDate(dueAt);
+  const time = formatTime(dueAt);
+  // Each language uses the date form that fits beside a title.
+  const dates = { monthDay: formatMonthDay(dueDate), shortDate: formatShortDate(dueDate) };
+  const dueTime = dueDate === toLocalDate(now) ? time : t('assignments.dueAt', { ...dates, time });
 
   if (isOverdue) {
     return { timeLeft: t(`assignments.timeOverdue.${unit}`, { count }), dueTime, color: 'danger' };

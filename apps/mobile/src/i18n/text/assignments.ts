@@ -14,6 +14,7 @@ export const assignmentsText = defineText({
       later: 'Later',
       undated: 'No deadline',
     },
+    dueAt: '{{monthDay}}, {{time}}',
     dueNow: 'Due now',
     timeLeft: {
       minute: '{{count}} min left',
@@ -91,6 +92,7 @@ export const assignmentsText = defineText({
       later: '来週以降',
       undated: '期限なし',
     },
+    dueAt: '{{shortDate}} {{time}}',
     dueNow: 'まもなく締切',
     timeLeft: {
       minute: 'あと{{count}}分',
@@ -142,7 +144,7 @@ export const assignmentsText = defineText({
       hasDeadline: '締切',
       dueDate: '締切日',
       dueTime: '締切時刻',
-      syncedHint: 'タイトルと締切は manaba に合わせて更新されます。',
+      syncedHint: 'タイトルと締切は自動で更新されます。',
       openInManaba: 'manaba で開く',
       markDone: '完了にする',
       reopen: '未完了に戻す',
