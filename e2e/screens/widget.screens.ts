@@ -15,7 +15,10 @@ export const states: ScreenStates = {
   'next-event': { ...TYPICAL_WEEK, now: '2027-01-26T16:00' },
   tomorrow: { ...TYPICAL_WEEK, now: '2027-01-26T21:00' },
   'substitute-day': { ...TYPICAL_WEEK, now: '2027-01-13T08:00' },
-  'no-room': { ...WIDGET_GALLERY, registrations: [{ code: 'GB40601', course: { room: null } }] },
+  'no-room': {
+    ...WIDGET_GALLERY,
+    registrations: [{ code: 'GB40601', catalogStatus: 'manual', course: { room: null } }],
+  },
   'no-more-classes': {
     ...WIDGET_GALLERY,
     assignments: [{ title: 'Report', due: '2027-01-26T23:55' }],

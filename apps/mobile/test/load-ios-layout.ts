@@ -10,7 +10,6 @@ const JSX_GLOBALS = { _jsx: jsx, _jsxs: jsxs, _jsxDEV: jsxs, _jsxFileName: 'widg
  * module's scope, and with SwiftUI's views and modifiers as globals.
  */
 export function loadIosLayout(swiftUiGlobals: object): typeof renderIosWidget {
-  const globals = { ...swiftUiGlobals, ...JSX_GLOBALS };
-  const evaluate = new Function(...Object.keys(globals), `return (${String(renderIosWidget)});`);
-  return evaluate(...Object.values(globals));
+  const evaluate = new Function('globals', `with (globals) return (${String(renderIosWidget)});`);
+  return evaluate({ ...swiftUiGlobals, ...JSX_GLOBALS });
 }

@@ -30,6 +30,7 @@ const GALLERY_STYLE: CSSProperties = {
   margin: 'auto',
   padding: 8,
   color: 'white',
+  fontSize: 15,
 };
 
 type FrameProps = {
@@ -89,7 +90,7 @@ export function WidgetGallery({ snapshot, now, colorScheme }: WidgetGalleryProps
         {drawIos('accessoryRectangular')}
       </Frame>
       {drawAndroid('Android smallest', 110, 110)}
-      <Frame label="iOS lock screen, inline" width={257} height={20}>
+      <Frame label="iOS lock screen, inline" width={257} height={18}>
         {drawIos('accessoryInline')}
       </Frame>
     </div>

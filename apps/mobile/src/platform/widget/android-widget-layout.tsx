@@ -14,7 +14,7 @@ import type {
 // In dp, at the default font size. The layout cannot measure, so it budgets with these.
 const TWO_PANEL_MIN_WIDTH = 260;
 const COMPACT_MAX_HEIGHT = 135;
-const ITEM_FIXED_HEIGHT = 96;
+const ITEM_FIXED_HEIGHT = 93;
 const AGENDA_FIXED_HEIGHT = 44;
 const TITLE_LINE_HEIGHT = 21;
 const BADGE_HEIGHT = 23;

@@ -1,5 +1,7 @@
 import type { Instant } from '@campus/domain/time';
+import { listWidgetChangeTimes } from '@campus/domain/widget/widget-content';
 import type { WidgetSnapshot } from '@campus/domain/widget/widget-snapshot';
+import type { WidgetTimelineEntry } from 'expo-widgets';
 
 import type { ColorScheme } from '../../ui/tokens';
 import { buildWidgetViewModel } from './widget-view-model';
@@ -15,4 +17,14 @@ export function buildIosWidgetProps(snapshot: WidgetSnapshot, now: Instant): Ios
     light: JSON.stringify(buildWidgetViewModel(snapshot, now, 'light')),
     dark: JSON.stringify(buildWidgetViewModel(snapshot, now, 'dark')),
   };
+}
+
+export function buildIosTimeline(
+  snapshot: WidgetSnapshot,
+  now: Instant,
+): WidgetTimelineEntry<IosWidgetProps>[] {
+  return listWidgetChangeTimes(snapshot, now).map((time) => ({
+    date: new Date(time),
+    props: buildIosWidgetProps(snapshot, time),
+  }));
 }
