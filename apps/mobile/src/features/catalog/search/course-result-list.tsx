@@ -1,6 +1,7 @@
 import type { Course } from '@campus/domain/courses/course';
 import { parseSearchQuery } from '@campus/domain/search/search-query';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CourseSearchResults } from '../../../data/catalog/catalog-queries';
 import type { Catalog } from '../../../data/catalog/catalog-repository';
 import { useFormatters } from '../../../i18n/i18n-provider';
+import { Button } from '../../../ui/button';
 import { ListGroupItem } from '../../../ui/list-group';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
 import { CatalogStatus } from './catalog-status';
@@ -21,15 +23,18 @@ type CourseResultListProps = {
   catalog: Catalog;
   results: CourseSearchResults;
   onEndReached: () => void;
+  onSearchAllTerms: () => void;
 };
 
-export function CourseResultList({ catalog, results, onEndReached }: CourseResultListProps) {
+export function CourseResultList(props: CourseResultListProps) {
+  const { catalog, results, onEndReached, onSearchAllTerms } = props;
   const { t } = useFormatters();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Course>>(null);
   const addCourse = useAddCourse();
   const courses = useStableCourses(results.courses);
   const { text, term, days, periods, credits } = results.search;
+  const isComplete = courses.length === results.totalCount;
 
   // Adding a course changes the excluded meetings, which must not move the list.
   const inputKey = JSON.stringify([text, term, days, periods, credits]);
@@ -59,7 +64,16 @@ export function CourseResultList({ catalog, results, onEndReached }: CourseResul
         }
         ListFooterComponent={
           <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>
-            {courses.length === results.totalCount && <CreateCourseButton />}
+            {isComplete && term && (
+              <Button
+                variant="plain"
+                size="medium"
+                icon={CalendarSearchIcon}
+                label={t('catalog.searchAllTerms')}
+                onPress={onSearchAllTerms}
+              />
+            )}
+            {isComplete && <CreateCourseButton />}
           </View>
         }
         onEndReached={onEndReached}

@@ -76,7 +76,7 @@ export function CourseSearchScreen() {
               catalog={catalog}
               text={searchText}
               filters={filters}
-              onClearFilters={() => changeFilters(NO_FILTERS)}
+              onChangeFilters={changeFilters}
             />
           ) : (
             <SearchStart catalog={catalog} term={filters.term} onBrowse={startBrowsing} />

@@ -11,17 +11,22 @@ import { ListSkeleton } from '../../../ui/skeleton';
 import { CatalogStatus } from './catalog-status';
 import { CourseResultList } from './course-result-list';
 import { CreateCourseButton } from './create-course-button';
-import { hasFilterBesidesTerm, toCourseSearch, type SearchFilters } from './search-filters';
+import {
+  hasFilterBesidesTerm,
+  NO_FILTERS,
+  toCourseSearch,
+  type SearchFilters,
+} from './search-filters';
 import { SearchPage } from './search-page';
 
 type SearchResultsProps = {
   catalog: Catalog;
   text: string;
   filters: SearchFilters;
-  onClearFilters: () => void;
+  onChangeFilters: (changes: Partial<SearchFilters>) => void;
 };
 
-export function SearchResults({ catalog, text, filters, onClearFilters }: SearchResultsProps) {
+export function SearchResults({ catalog, text, filters, onChangeFilters }: SearchResultsProps) {
   const { t } = useFormatters();
   const registrations = useRegistrations();
   const { data, isError, refetch, fetchNextPage, hasNextPage } = useCourseSearchQuery(
@@ -36,11 +41,21 @@ export function SearchResults({ catalog, text, filters, onClearFilters }: Search
     return <SearchPage>{isError ? <ErrorState onRetry={refetch} /> : <ListSkeleton />}</SearchPage>;
   }
   if (data.totalCount > 0) {
-    return <CourseResultList catalog={catalog} results={data} onEndReached={loadNextPage} />;
+    return (
+      <CourseResultList
+        catalog={catalog}
+        results={data}
+        onEndReached={loadNextPage}
+        onSearchAllTerms={() => onChangeFilters({ term: null })}
+      />
+    );
   }
 
   const isFiltered = filters.term !== null || hasFilterBesidesTerm(filters);
-  const clearAction = { label: t('catalog.noMatch.clearFilters'), onPress: onClearFilters };
+  const clearAction = {
+    label: t('catalog.noMatch.clearFilters'),
+    onPress: () => onChangeFilters(NO_FILTERS),
+  };
   return (
     <SearchPage>
       <CatalogStatus catalog={catalog} title={t('catalog.resultCount', { count: 0 })} />
