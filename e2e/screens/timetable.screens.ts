@@ -12,6 +12,12 @@ const SATURDAY_AND_EVENING_CODES = [
 
 export const states: ScreenStates = {
   typical: { route: '/', typicalWeek: true },
+  'bus-advice': {
+    route: '/',
+    typicalWeek: true,
+    now: '2027-01-26T09:35',
+    settings: { homeStopName: '平砂学生宿舎前' },
+  },
   empty: { route: '/' },
   full: {
     route: '/',

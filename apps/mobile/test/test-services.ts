@@ -1,44 +1,14 @@
-import { toInstant, type Instant } from '@campus/domain/time';
+import type { Instant } from '@campus/domain/time';
 
-import { createFakeBusSource } from './fakes/fake-bus-source';
-import { createFakeClock } from './fakes/fake-clock';
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
-import { createFakeDevice } from './fakes/fake-device';
-import { createFakeFiles } from './fakes/fake-files';
-import { createFakeLmsSource } from './fakes/fake-lms-source';
-import { createFakeLocation } from './fakes/fake-location';
 import { FakeMapView } from './fakes/fake-map-view';
-import { createFakeNetworkStatus } from './fakes/fake-network-status';
-import { createFakeNotifications } from './fakes/fake-notifications';
-import { createFakePhotos } from './fakes/fake-photos';
-import { createFakeSecureStorage } from './fakes/fake-secure-storage';
-import { createFakeSharedDataSource } from './fakes/fake-shared-data-source';
-import { createFakeWidget } from './fakes/fake-widget';
-import { createNodeSqlDriver } from './fakes/node-sql-driver';
-
-/** A Tuesday in fall C, between periods 1 and 2. */
-const DEFAULT_NOW = toInstant('2027-01-26', '09:52');
+import { createHeadlessServices } from './headless-services';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
-export function createTestServices({ now = DEFAULT_NOW }: { now?: Instant } = {}) {
-  const clock = createFakeClock(now);
-  const messages: string[] = [];
+export function createTestServices(options: { now?: Instant } = {}) {
   return {
-    clock,
-    sql: createNodeSqlDriver(),
-    device: createFakeDevice(),
-    logger: { messages, logError: (message: string) => void messages.push(message) },
-    network: createFakeNetworkStatus(),
-    notifications: createFakeNotifications(clock),
-    secureStorage: createFakeSecureStorage(),
-    photos: createFakePhotos(),
-    files: createFakeFiles(),
-    location: createFakeLocation(),
-    widget: createFakeWidget(),
-    sharedData: createFakeSharedDataSource(),
-    bus: createFakeBusSource(clock),
-    lms: createFakeLmsSource(),
+    ...createHeadlessServices(options),
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
   };

@@ -1,6 +1,7 @@
 import { planReminders } from '@campus/domain/reminders/plan-reminders';
 
 import type { AppContext } from '../data/app-context';
+import { readLeaveReminderSources } from '../data/commute/commute-trips';
 import { readDerivedSources } from './derived-sources';
 import { createReminderScheduler } from './reminders/reminder-scheduler';
 import { runLogged } from './run-logged';
@@ -14,9 +15,11 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
   async function applyDerivedState(): Promise<void> {
     const sources = await readDerivedSources(context);
     const { formatters, now } = sources;
-    await runLogged(context, 'reminders', () =>
-      reminderScheduler.applyReminders(planReminders(sources, now), formatters, now),
-    );
+    await runLogged(context, 'reminders', async () => {
+      const commute = await readLeaveReminderSources(context, sources.settings);
+      const reminders = planReminders({ ...sources, commute }, now);
+      await reminderScheduler.applyReminders(reminders, formatters, now);
+    });
     await runLogged(context, 'widget', () => updateWidget(sources));
   }
 

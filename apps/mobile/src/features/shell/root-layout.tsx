@@ -31,7 +31,6 @@ export function RootLayout() {
   // ExpoRoot provides insets of its own, which are zero outside a phone.
   return (
     <SafeAreaProvider>
-      {' '}
       <ThemeProvider value={navigationTheme}>
         <Stack
           screenOptions={({ route }) => ({

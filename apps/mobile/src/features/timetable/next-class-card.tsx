@@ -1,5 +1,6 @@
+import { listFirstClasses } from '@campus/domain/commute/commute';
 import { getAgendaPath } from '@campus/domain/item-paths';
-import { addDays, HOUR_MS, MINUTE_MS, toLocalDate, type Instant } from '@campus/domain/time';
+import { addDays, HOUR_MS, MINUTE_MS, type Instant } from '@campus/domain/time';
 import { listOccurrences, type Occurrence } from '@campus/domain/timetable/occurrences';
 import { router } from 'expo-router';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
@@ -7,6 +8,7 @@ import MoonStarIcon from 'lucide-react-native/icons/moon-star';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow, useToday } from '../../data/device-hooks';
+import { useSettings } from '../../data/settings/settings-hooks';
 import { useTimetable } from '../../data/timetable/timetable-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Card } from '../../ui/card';
@@ -15,6 +17,7 @@ import { HueBar } from '../../ui/hue-bar';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { BusAdviceDetail } from './bus-advice-detail';
 import { CardDetail, MAX_CARD_TEXT_SCALE } from './card-detail';
 
 const LOOKAHEAD_DAYS = 14;
@@ -61,12 +64,14 @@ export function NextClassCard() {
     startDate: today,
     endDate: addDays(today, LOOKAHEAD_DAYS),
   });
+  const firstClasses = listFirstClasses(occurrences);
+  const { homeStopName } = useSettings();
   const now = useNow();
   const next = occurrences.find(({ endsAt }) => endsAt > now);
 
   if (!next) {
     return (
-      <Card onPress={() => router.push(getAgendaPath(toLocalDate(now)))} style={styles.card}>
+      <Card onPress={() => router.push(getAgendaPath(today))} style={styles.card}>
         <Icon icon={MoonStarIcon} color="accent" />
         <Text variant="label" maxScale={MAX_CARD_TEXT_SCALE} style={styles.texts}>
           {t('timetable.nextClass.noneTitle')}
@@ -74,6 +79,7 @@ export function NextClassCard() {
       </Card>
     );
   }
+  const firstClass = firstClasses.find(({ key }) => key === next.key);
   return (
     <Card onPress={() => router.push(getAgendaPath(next.date))} style={styles.card}>
       <HueBar hue={next.hue} />
@@ -85,6 +91,9 @@ export function NextClassCard() {
           {next.room !== null && <CardDetail icon={MapPinIcon} text={next.room} />}
           {next.room === null && next.kind === 'course' && (
             <CardDetail text={formatPeriods(next)} />
+          )}
+          {firstClass && homeStopName !== null && (
+            <BusAdviceDetail firstClass={firstClass} homeStopName={homeStopName} />
           )}
         </View>
       </View>

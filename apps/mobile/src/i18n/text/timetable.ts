@@ -74,7 +74,7 @@ export const timetableText = defineText({
     createCourse: '授業を自分で作る',
     importCourses: 'TWINS から取り込む',
     importRooms: '教室を取り込む',
-    emptyTitle: 'まだ授業がありません。＋か空きコマをタップしましょう。',
+    emptyTitle: 'まだ授業がありません。\n＋か空きコマをタップしましょう。',
     noFixedSlot: '集中・随時',
     emptyCell: '{{weekday}} {{periods}} 空きコマ',
     alsoEvents: 'ほかに{{titles}}',

@@ -23,6 +23,8 @@ function listContentValues(reminder: Reminder, formatters: Formatters): unknown[
     }
     case 'registration_deadline':
       return [reminder.term];
+    case 'leave':
+      return [reminder.homeStop.name, listOccurrenceValues(reminder.firstClass, formatters)];
   }
 }
 

@@ -1,4 +1,5 @@
 import { getAgendaPath, getAssignmentPath, getOccurrencePath } from '@campus/domain/item-paths';
+import { selectText } from '@campus/domain/language';
 import type { Reminder } from '@campus/domain/reminders/reminder';
 import type { ReminderOffset } from '@campus/domain/reminders/reminder-offset';
 
@@ -59,6 +60,16 @@ export function createReminderContent(
           term: formatters.formatTerm(reminder.term),
         }),
         body: t('reminders.registrationDeadlineBody'),
+        path: '/',
+      };
+    case 'leave':
+      return {
+        title: t('travel.leaveTitle'),
+        body: t('travel.leaveBody', {
+          time: formatTime(reminder.departsAt),
+          stop: selectText(formatters.language, reminder.homeStop.name, reminder.homeStop.nameEn),
+          title: formatOccurrenceTitle(reminder.firstClass),
+        }),
         path: '/',
       };
   }

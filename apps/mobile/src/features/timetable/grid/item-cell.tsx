@@ -11,32 +11,45 @@ import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
 import { RADII, TEXT_VARIANTS } from '../../../ui/tokens';
+import { abbreviateLongWords } from './abbreviate-words';
 import type { RowLayout } from './grid-layout';
 import { summarizeItem } from './item-summary';
 
 const MAX_CELL_TEXT_SCALE = 1.2;
 const CELL_PADDING = 4;
 const FOOTER_ROW_HEIGHT = 17;
+const LATIN_FONT_SIZE = 10;
+const AVERAGE_LETTER_WIDTH = 5.2;
+const MIN_LETTER_COUNT = 6;
 
 type Props = {
   cell: GridCell;
   day: Weekday;
   layout: RowLayout;
+  columnWidth: number;
   /** The course does not meet on this date. */
   isDimmed: boolean;
   onPress: (cell: GridCell) => void;
 };
 
-export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
+export function ItemCell({ cell, day, layout, columnWidth, isDimmed, onPress }: Props) {
   const styles = useStyles();
   const formatters = useFormatters();
-  const { t, language, formatWeekday, formatPeriods } = formatters;
+  const { t, formatWeekday, formatPeriods } = formatters;
   const { title, detail, hue, notice } = summarizeItem(cell.item, formatters);
   const tint = useTheme().tints[hue];
   const textScale = Math.min(useTextScale(), MAX_CELL_TEXT_SCALE);
   const isEvent = cell.item.kind === 'event';
   const isShared = cell.laneCount > 1;
   const textColor = isDimmed ? 'textSecondary' : isEvent ? 'text' : hue;
+
+  const isLatin = /^[ -~]*$/.test(title);
+  const letterCount =
+    (columnWidth / cell.laneCount - CELL_PADDING) / (AVERAGE_LETTER_WIDTH * textScale);
+  const visibleTitle = abbreviateLongWords(
+    title,
+    Math.max(MIN_LETTER_COUNT, Math.floor(letterCount)),
+  );
 
   const eventTitles = cell.overlappingEvents.map((event) => event.title).join(', ');
   const label = [
@@ -73,16 +86,16 @@ export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
       />
       <Text
         variant="badge"
-        size={language === 'en' || isShared ? 10 : undefined}
-        weight={language === 'en' ? 'semibold' : 'bold'}
+        size={isLatin || isShared ? LATIN_FONT_SIZE : undefined}
+        weight={isLatin ? 'semibold' : 'bold'}
         color={textColor}
         maxScale={MAX_CELL_TEXT_SCALE}
         numberOfLines={Math.max(1, lineCount)}
-        style={language === 'en' && styles.condensed}
+        style={isLatin && styles.condensed}
       >
-        {title}
+        {visibleTitle}
       </Text>
-      {visibleDetail && (
+      {visibleDetail !== null && (
         <View style={[styles.detail, isEvent && { backgroundColor: tint.fill }]}>
           <Text
             variant="badge"
@@ -95,7 +108,7 @@ export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
           </Text>
         </View>
       )}
-      {(notice || eventTitles) && (
+      {(notice !== null || cell.overlappingEvents.length > 0) && (
         <View style={[styles.marker, notice !== null && styles.noticeMarker]}>
           <Icon
             icon={notice ? CircleAlertIcon : CalendarClockIcon}
@@ -120,7 +133,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   fill: { position: 'absolute', inset: 0, borderRadius: RADII.cell },
   outline: { borderWidth: 1.5, backgroundColor: colors.surface },
   dimmed: { opacity: 0.45 },
-  condensed: { letterSpacing: -0.3, marginHorizontal: -1 },
+  condensed: { letterSpacing: -0.3, marginLeft: -1, marginRight: -3 },
   detail: {
     alignItems: 'center',
     marginHorizontal: -1,

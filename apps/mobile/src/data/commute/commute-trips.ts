@@ -1,0 +1,49 @@
+import type { BusTripResponse } from '@campus/domain/bus/responses';
+import type { TripReference } from '@campus/domain/bus/trip-instance';
+import type { LeaveReminderSources } from '@campus/domain/reminders/leave-reminders';
+import type { Settings } from '@campus/domain/settings';
+
+import { writeCachedData, type AppContext } from '../app-context';
+import { downloadTrip, type Download } from '../bus/bus-downloads';
+import { loadBusSchedule } from '../bus/bus-schedule';
+import { readBuildings } from '../content/content-repository';
+import { readDocument, writeDocument } from '../content/document-repository';
+
+const RESOURCE = 'commuteTrips';
+
+/** Also stores the trips, so that the leave reminder follows a delay or cancellation. */
+export async function downloadCommuteTrips(
+  context: AppContext,
+  references: TripReference[],
+): Promise<Download<BusTripResponse[]>> {
+  const downloads = await Promise.all(references.map((trip) => downloadTrip(context, trip)));
+  const download = {
+    value: downloads.map(({ value }) => value),
+    fetchedAt: context.services.clock.getNow(),
+  };
+  await writeCachedData(context, RESOURCE, (transaction) =>
+    writeDocument(transaction, { key: RESOURCE, ...download }),
+  );
+  return download;
+}
+
+export async function readCommuteTrips(context: AppContext): Promise<BusTripResponse[]> {
+  const document = await readDocument<BusTripResponse[]>(context.cacheDatabase, RESOURCE);
+  return document?.value ?? [];
+}
+
+export const COMMUTE_TRIPS_QUERY_KEY = ['cache', RESOURCE];
+
+/** Returns null, without reading the bus schedule, while the leave reminder is off. */
+export async function readLeaveReminderSources(
+  context: AppContext,
+  { homeStopName, isLeaveReminderEnabled }: Settings,
+): Promise<LeaveReminderSources | null> {
+  if (homeStopName === null || !isLeaveReminderEnabled) return null;
+  const [schedule, buildings, trips] = await Promise.all([
+    loadBusSchedule(context),
+    readBuildings(context.cacheDatabase),
+    readCommuteTrips(context),
+  ]);
+  return { ...schedule, buildings: buildings.items, homeStopName, trips };
+}

@@ -1,0 +1,44 @@
+import type { Building } from '../buildings/building.ts';
+import { locateRoom } from '../buildings/locate-room.ts';
+import { listRides, type BusRide } from '../bus/rides.ts';
+import type { ScheduleIndex } from '../bus/schedule-index.ts';
+import type { StopGroup, StopGroupsByName } from '../bus/stop-groups.ts';
+import { getTravelMinutes } from '../geography.ts';
+import type { CourseOccurrence, Occurrence } from '../timetable/occurrences.ts';
+
+const MAX_WALK_MINUTES = 12;
+
+export type CommuteSources = {
+  index: ScheduleIndex;
+  stopGroups: StopGroupsByName;
+  buildings: readonly Building[];
+  homeStopName: string;
+};
+
+/** A ride from the home stop, followed by a walk to the classroom's building. */
+export type Commute = { ride: BusRide; alightingStop: StopGroup; walkMinutes: number };
+
+/** `occurrences` is sorted by start, as `listOccurrences` returns it. */
+export function listFirstClasses(occurrences: readonly Occurrence[]): CourseOccurrence[] {
+  return occurrences
+    .filter((occurrence) => occurrence.kind === 'course')
+    .filter(({ date }, index, classes) => date !== classes[index - 1]?.date);
+}
+
+/** Lists the day's scheduled rides on every route. Empty when the room or home stop is unknown. */
+export function listCommutes(firstClass: CourseOccurrence, sources: CommuteSources): Commute[] {
+  const homeStop = sources.stopGroups.get(sources.homeStopName);
+  const location = locateRoom(firstClass.room, sources.buildings);
+  if (!homeStop || location.kind !== 'located') return [];
+  const homeWalkMinutes = getTravelMinutes(homeStop, location.building, 'walk');
+
+  return [...sources.stopGroups.values()].flatMap((alightingStop) => {
+    const walkMinutes = getTravelMinutes(alightingStop, location.building, 'walk');
+    if (walkMinutes > MAX_WALK_MINUTES || walkMinutes >= homeWalkMinutes) return [];
+    return listRides(sources.index, {
+      originStopIds: homeStop.stopIds,
+      destinationStopIds: alightingStop.stopIds,
+      serviceDate: firstClass.date,
+    }).map((ride) => ({ ride, alightingStop, walkMinutes }));
+  });
+}

@@ -1,0 +1,28 @@
+import type { BusTripResponse } from '../bus/responses.ts';
+import { getBusAdvice } from '../commute/bus-advice.ts';
+import { listCommutes, listFirstClasses, type CommuteSources } from '../commute/commute.ts';
+import { MINUTE_MS, type Instant } from '../time.ts';
+import type { Occurrence } from '../timetable/occurrences.ts';
+import type { Reminder } from './reminder.ts';
+
+// Time to put on shoes and walk to the home stop.
+const LEAVE_LEAD_MINUTES = 10;
+
+/** `trips` holds the last predictions that the app downloaded. */
+export type LeaveReminderSources = CommuteSources & { trips: BusTripResponse[] };
+
+export function listLeaveReminders(
+  occurrences: readonly Occurrence[],
+  sources: LeaveReminderSources,
+  now: Instant,
+): Reminder[] {
+  return listFirstClasses(occurrences).flatMap((firstClass): Reminder[] => {
+    const commutes = listCommutes(firstClass, sources);
+    const advice = getBusAdvice(commutes, firstClass.startsAt, sources.trips, now);
+    const homeStop = sources.stopGroups.get(sources.homeStopName);
+    if (advice?.kind !== 'take' || !homeStop) return [];
+    const { departsAt } = advice;
+    const fireAt = departsAt - LEAVE_LEAD_MINUTES * MINUTE_MS;
+    return [{ kind: 'leave', fireAt, departsAt, homeStop, firstClass }];
+  });
+}
