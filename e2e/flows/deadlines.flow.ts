@@ -38,3 +38,27 @@ test('a short swipe neither completes nor opens an assignment', async ({ page, o
   await expect(page.getByText('1 to do')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Mark Report 4 done' })).toBeInViewport();
 });
+
+test('a tap after a short swipe opens the assignment', async ({ page, openApp }) => {
+  await openApp(scenario, '/deadlines');
+  await swipeRight(page, 'Report 4', 50);
+
+  await page.getByText('Report 4').click();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Report 4');
+});
+
+test.describe('with animations', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('the next row moves up into the position of a completed one', async ({ page, openApp }) => {
+    await openApp(scenario, '/deadlines');
+    const firstCheckbox = page.getByRole('checkbox', { name: 'Mark Report 4 done' });
+    const firstPosition = await firstCheckbox.boundingBox();
+
+    await firstCheckbox.click();
+
+    await expect(page.getByText('1 to do')).toBeVisible();
+    await expect.poll(() => page.getByRole('checkbox').boundingBox()).toEqual(firstPosition);
+  });
+});

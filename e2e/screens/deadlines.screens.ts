@@ -1,6 +1,11 @@
 import type { ScreenState, ScreenStates } from '../screenshots/screen-state.ts';
 
-const linked: ScreenState = { route: '/deadlines', typicalWeek: true, lmsLinked: true };
+const linked: ScreenState = {
+  route: '/deadlines',
+  typicalWeek: true,
+  lmsLinked: true,
+  cachedAt: '2027-01-26T09:47',
+};
 const guest: ScreenState = { route: '/deadlines', typicalWeek: true };
 
 export const states: ScreenStates = {

@@ -1,6 +1,4 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
-import { getAssignmentPath } from '@campus/domain/item-paths';
-import { router } from 'expo-router';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +13,7 @@ import type { CourseLabel } from './use-course-lookup';
 
 type AssignmentSummaryProps = CourseLabel & {
   assignment: Assignment;
+  onOpen: () => void;
   onToggleDone: () => void;
   /** Puts `status` below the title instead of beside it. */
   isStacked: boolean;
@@ -25,12 +24,13 @@ export function AssignmentSummary({
   assignment,
   courseTitle,
   tint,
+  onOpen,
   onToggleDone,
   isStacked,
   status,
 }: AssignmentSummaryProps) {
   const { t } = useTranslation();
-  const { id, title, source, completedAt } = assignment;
+  const { title, source, completedAt } = assignment;
   const isDone = completedAt !== null;
 
   return (
@@ -44,7 +44,7 @@ export function AssignmentSummary({
       />
       <Pressable
         feedback="dim"
-        onPress={() => router.push(getAssignmentPath(id))}
+        onPress={onOpen}
         style={[styles.details, isStacked && styles.stackedDetails]}
       >
         <View style={[styles.titles, !isStacked && styles.flexibleTitles]}>

@@ -1,5 +1,6 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
 import { listCompletedAssignments } from '@campus/domain/assignments/deadline';
+import { getAssignmentPath } from '@campus/domain/item-paths';
 import { toLocalDate } from '@campus/domain/time';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -61,6 +62,7 @@ function CompletedList({ assignments }: { assignments: readonly Assignment[] }) 
           <AssignmentSummary
             assignment={assignment}
             {...findCourse(assignment)}
+            onOpen={() => router.push(getAssignmentPath(assignment.id))}
             onToggleDone={() => setDone({ assignment, isDone: false })}
             isStacked
             status={<CompletionStatus assignment={assignment} />}

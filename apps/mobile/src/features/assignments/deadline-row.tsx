@@ -1,4 +1,6 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
+import { getAssignmentPath } from '@campus/domain/item-paths';
+import { router } from 'expo-router';
 import CheckIcon from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +30,10 @@ export function DeadlineRow({
     setDone({ assignment, isDone: true }, { onError: restoreRow }),
   );
 
+  function openAssignment() {
+    if (!dismissal.wasSwiped()) router.push(getAssignmentPath(assignment.id));
+  }
+
   return (
     <Animated.View style={dismissal.containerStyle}>
       <Animated.View aria-hidden style={[styles.action, dismissal.actionStyle]}>
@@ -47,6 +53,7 @@ export function DeadlineRow({
             assignment={assignment}
             courseTitle={courseTitle}
             tint={tint}
+            onOpen={openAssignment}
             onToggleDone={dismissal.dismissRow}
             isStacked={isLargeText}
             status={assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}

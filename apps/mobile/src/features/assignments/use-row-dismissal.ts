@@ -15,6 +15,8 @@ import { EXIT_TIMING, RADII, SPRING } from '../../ui/tokens';
 
 const DISMISS_DISTANCE = 96;
 const ACTIVATION_DISTANCE = 12;
+// FlashList throws on a layout event of a removed row, so the collapse must be measured first.
+const LAYOUT_DELAY_MS = 50;
 
 type RowDismissal = {
   swipeGesture: PanGesture;
@@ -23,6 +25,8 @@ type RowDismissal = {
   actionStyle: AnimatedStyle<ViewStyle>;
   measureContent: (event: LayoutChangeEvent) => void;
   dismissRow: () => void;
+  /** True when the latest touch was a swipe, whose release must not count as a press. */
+  wasSwiped: () => boolean;
 };
 
 /**
@@ -38,12 +42,14 @@ export function useRowDismissal(
   const collapseProgress = useSharedValue(0);
   const contentHeight = useSharedValue(0);
   const isDismissed = useSharedValue(false);
+  const isSwipe = useSharedValue(false);
 
   useLayoutEffect(() => {
     isDismissed.set(false);
+    isSwipe.set(false);
     offset.set(0);
     collapseProgress.set(0);
-  }, [itemId, isDismissed, offset, collapseProgress]);
+  }, [itemId, isDismissed, isSwipe, offset, collapseProgress]);
 
   function restoreRow() {
     isDismissed.set(false);
@@ -52,7 +58,7 @@ export function useRowDismissal(
   }
 
   function reportDismissal() {
-    onDismiss(restoreRow);
+    setTimeout(() => onDismiss(restoreRow), LAYOUT_DELAY_MS);
   }
 
   function dismissRow() {
@@ -71,8 +77,13 @@ export function useRowDismissal(
     testID: `swipe-${itemId}`,
     activeOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: () => {
+      'worklet';
+      isSwipe.set(false);
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
+      isSwipe.set(true);
       offset.set(Math.max(0, translationX));
     },
     onDeactivate: ({ translationX, canceled }) => {
@@ -98,5 +109,6 @@ export function useRowDismissal(
     actionStyle,
     measureContent: (event) => contentHeight.set(event.nativeEvent.layout.height),
     dismissRow,
+    wasSwiped: () => isSwipe.get(),
   };
 }

@@ -120,7 +120,7 @@ export const assignmentsText = defineText({
       relinkMessage: '連携し直すまで同期を止めています。',
       relink: '再連携',
       pausedTitle: '同期を止めています',
-      pausedMessage: '大学のログイン画面で確認が必要です。',
+      pausedMessage: 'ログイン時の確認が必要です。',
       review: '確認する',
       errorTitle: 'manaba と同期できませんでした',
       errorMessage: '新しい課題があるかもしれません。',
