@@ -43,3 +43,14 @@ export type PersonalSchema = {
     completedAt: Instant;
   };
 };
+
+export const PERSONAL_TABLE_NAMES = [
+  'settings',
+  'registrations',
+  'importedRooms',
+  'events',
+  'assignments',
+  'lmsLink',
+  'questActions',
+  'questCompletions',
+] as const satisfies (keyof PersonalSchema)[];

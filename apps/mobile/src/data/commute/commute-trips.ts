@@ -9,7 +9,7 @@ import { loadBusSchedule } from '../bus/bus-schedule';
 import { readBuildings } from '../content/content-repository';
 import { readDocument, writeDocument } from '../content/document-repository';
 
-const RESOURCE = 'commuteTrips';
+export const COMMUTE_TRIPS_RESOURCE = 'commuteTrips';
 
 /** Also stores the trips, so that the leave reminder follows a delay or cancellation. */
 export async function downloadCommuteTrips(
@@ -21,18 +21,19 @@ export async function downloadCommuteTrips(
     value: downloads.map(({ value }) => value),
     fetchedAt: context.services.clock.getNow(),
   };
-  await writeCachedData(context, RESOURCE, (transaction) =>
-    writeDocument(transaction, { key: RESOURCE, ...download }),
+  await writeCachedData(context, COMMUTE_TRIPS_RESOURCE, (transaction) =>
+    writeDocument(transaction, { key: COMMUTE_TRIPS_RESOURCE, ...download }),
   );
   return download;
 }
 
 export async function readCommuteTrips(context: AppContext): Promise<BusTripResponse[]> {
-  const document = await readDocument<BusTripResponse[]>(context.cacheDatabase, RESOURCE);
+  const document = await readDocument<BusTripResponse[]>(
+    context.cacheDatabase,
+    COMMUTE_TRIPS_RESOURCE,
+  );
   return document?.value ?? [];
 }
-
-export const COMMUTE_TRIPS_QUERY_KEY = ['cache', RESOURCE];
 
 /** Returns null, without reading the bus schedule, while the leave reminder is off. */
 export async function readLeaveReminderSources(

@@ -13,7 +13,7 @@ import { useBusScheduleQuery } from '../bus/bus-schedule';
 import { useRealtimeResource } from '../bus/realtime-hooks';
 import { useBuildingsQuery } from '../content/content-queries';
 import { useNow } from '../device-hooks';
-import { COMMUTE_TRIPS_QUERY_KEY, downloadCommuteTrips, readCommuteTrips } from './commute-trips';
+import { COMMUTE_TRIPS_RESOURCE, downloadCommuteTrips, readCommuteTrips } from './commute-trips';
 
 export function useBusAdvice(firstClass: CourseOccurrence, homeStopName: string): BusAdvice | null {
   const context = useAppContext();
@@ -30,7 +30,7 @@ export function useBusAdvice(firstClass: CourseOccurrence, homeStopName: string)
     { isEnabled: references.length > 0 },
   );
   const { data: trips = [] } = useQuery({
-    queryKey: COMMUTE_TRIPS_QUERY_KEY,
+    queryKey: ['cache', COMMUTE_TRIPS_RESOURCE],
     queryFn: () => readCommuteTrips(context),
   });
   return getBusAdvice(commutes, firstClass.startsAt, trips, now);

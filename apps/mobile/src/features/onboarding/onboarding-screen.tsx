@@ -1,0 +1,110 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import LanguagesIcon from 'lucide-react-native/icons/languages';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppMutation } from '../../data/app-context-hooks';
+import { updateSettings } from '../../data/settings/settings';
+import { useSettings } from '../../data/settings/settings-hooks';
+import { useFormatters } from '../../i18n/i18n-provider';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { ScreenFrame } from '../../ui/screen-frame';
+import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/text-scale';
+import { useTheme } from '../../ui/theme';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { FeatureCards } from './feature-cards';
+
+const MIN_ILLUSTRATED_HEIGHT = 660;
+
+export function OnboardingScreen() {
+  const { t, language } = useFormatters();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const { isOnboarded } = useSettings();
+  const { mutate: saveSettings } = useAppMutation(updateSettings);
+  const shouldLinkRef = useRef(false);
+
+  // The tabs redirect here until they can read the saved setting, so navigation waits for it too.
+  useEffect(() => {
+    if (!isOnboarded) return;
+    router.dismissTo('/');
+    if (shouldLinkRef.current) router.push('/lms-link');
+  }, [isOnboarded]);
+
+  function finishOnboarding(shouldLink: boolean): void {
+    shouldLinkRef.current = shouldLink;
+    saveSettings({ isOnboarded: true });
+  }
+
+  return (
+    <ScreenFrame
+      bottomInset={insets.bottom}
+      backdrop={
+        <LinearGradient
+          colors={[colors.accentBackground, colors.background]}
+          style={styles.gradient}
+        />
+      }
+      header={
+        <View style={styles.header}>
+          <Button
+            label={t('onboarding.switchLanguage')}
+            icon={LanguagesIcon}
+            variant="plain"
+            size="medium"
+            onPress={() => saveSettings({ language: language === 'ja' ? 'en' : 'ja' })}
+          />
+        </View>
+      }
+    >
+      {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText && <FeatureCards />}
+      <View style={styles.introduction}>
+        <Text role="heading" variant="screenTitle" size={32}>
+          {t('onboarding.title')}
+        </Text>
+        <Text color="textSecondary" size={16}>
+          {t('onboarding.subtitle')}
+        </Text>
+      </View>
+      <View style={styles.privacy}>
+        <Icon icon={ShieldCheckIcon} size={15} color="textSecondary" />
+        <Text variant="secondary" color="textSecondary" style={styles.privacyText}>
+          {t('onboarding.privacy')}
+        </Text>
+      </View>
+      <Button label={t('onboarding.link')} onPress={() => finishOnboarding(true)} />
+      <Button
+        label={t('onboarding.guest')}
+        variant="surface"
+        onPress={() => finishOnboarding(false)}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { height: '60%' },
+  header: { alignItems: 'flex-end', paddingHorizontal: SCREEN_MARGIN },
+  introduction: {
+    flexGrow: 0.6,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
+  },
+  privacy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginTop: 'auto',
+  },
+  privacyText: { flexShrink: 1 },
+});
