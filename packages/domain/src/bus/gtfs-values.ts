@@ -19,5 +19,5 @@ export function formatGtfsDate(date: LocalDate): string {
 
 export function isExistingDate(date: LocalDate): boolean {
   const instant = Date.parse(date);
-  return !Number.isNaN(instant) && new Date(instant).toISOString().startsWith(date);
+  return !Number.isNaN(instant) && new Date(instant).toISOString().slice(0, 10) === date;
 }

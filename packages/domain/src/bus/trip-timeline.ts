@@ -1,5 +1,6 @@
 import type { Instant } from '../time.ts';
 import { listRelevantAlerts } from './alerts.ts';
+import { isExistingDate } from './gtfs-values.ts';
 import { NO_PREDICTIONS } from './predictions.ts';
 import type { BusAlert, BusDeparture, BusStopVisit, BusTripResponse } from './responses.ts';
 import { getReferencedItem, type ScheduleIndex } from './schedule-index.ts';
@@ -39,7 +40,7 @@ function predictVisit(visit: BusStopVisit, query: TimelineQuery): BusStopVisit {
 export function buildTripTimeline(index: ScheduleIndex, query: TimelineQuery): TripTimeline | null {
   const { tripId, serviceDate, now } = query;
   const trip = index.tripsById.get(tripId);
-  const instance = trip && findTripInstance(trip, serviceDate);
+  const instance = trip && isExistingDate(serviceDate) && findTripInstance(trip, serviceDate);
   if (!instance) return null;
 
   const { pattern } = instance.trip;

@@ -31,9 +31,10 @@ export type RealtimeResource<Value> = {
 };
 
 /** Downloads every 30 s while the screen is focused, in the foreground and online. */
-function useRealtimeResource<Value>(
+export function useRealtimeResource<Value>(
   key: string[],
   download: () => Promise<Download<Value>>,
+  { isEnabled = true } = {},
 ): RealtimeResource<Value> {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
@@ -41,7 +42,7 @@ function useRealtimeResource<Value>(
   const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
     queryKey: ['realtime', ...key],
     queryFn: download,
-    enabled: isFocused && isInForeground && isOnline,
+    enabled: isEnabled && isFocused && isInForeground && isOnline,
     refetchInterval: REFRESH_INTERVAL_MS,
     staleTime: 0,
   });
@@ -54,7 +55,7 @@ function useRealtimeResource<Value>(
   };
 }
 
-/** Reads the cache once per mount, because later downloads reach their screen directly. */
+/** Reads the cache again on each mount, because a download does not announce its write. */
 export function useCachedDeparturesQuery(
   stopName: string,
 ): UseQueryResult<Download<BusDeparturesResponse> | null> {

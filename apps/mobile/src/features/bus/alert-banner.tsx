@@ -64,7 +64,7 @@ export function AlertBanner({ index, alert }: AlertProps) {
         isOpen={isOpen}
         onClose={closeSheet}
         title={title}
-        footer={<Button variant="secondary" label={t('common.done')} onPress={closeSheet} />}
+        footer={<Button variant="secondary" label={t('common.close')} onPress={closeSheet} />}
       >
         {description !== '' && <Text selectable>{description}</Text>}
         <AlertScope index={index} alert={alert} />

@@ -19,7 +19,7 @@ import { useBusFormatters } from './bus-formatters';
 
 type VisitProps = { visit: BusStopVisit; now: Instant };
 
-export const MAX_COUNTDOWN_MINUTES = 99;
+const MAX_COUNTDOWN_MINUTES = 99;
 
 /** An outdated prediction is neutral, so that only current data is coloured. */
 function getTone({ visit, now }: VisitProps) {
@@ -55,7 +55,7 @@ export function VisitSummary({ visit, now }: VisitProps) {
         {formatTime(displayedTime)}
       </Text>
       {toLocalTime(displayedTime) !== scheduledTime && (
-        <Text variant="secondary" color="textSecondary" isStruckThrough isTabular>
+        <Text aria-hidden variant="secondary" color="textSecondary" isStruckThrough isTabular>
           {formatLocalTime(scheduledTime)}
         </Text>
       )}

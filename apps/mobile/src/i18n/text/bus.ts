@@ -31,7 +31,6 @@ export const busText = defineText({
     showLater: 'Show later buses',
     showFewer: 'Show fewer buses',
     due: 'Now',
-    inMinutes: 'in {{count}} min',
     status: {
       scheduled: 'Scheduled',
       onTime: 'On time',
@@ -90,8 +89,8 @@ export const busText = defineText({
     refreshFailed: '更新できませんでした',
     outdated: '遅れの情報が古いかもしれません',
     outdatedMessage: '{{time}} から運行情報が届いていません。',
-    showingTimetable: '時刻表の時刻です。実際と違うかもしれません。',
-    showingLastDelays: '最後に取得した情報です。古いかもしれません。',
+    showingTimetable: '時刻表を表示しています。\n情報が古いかもしれません。',
+    showingLastDelays: '最後に届いた遅れを表示しています。\n情報が古いかもしれません。',
     scheduleOnly: 'このバス停では遅れの情報は配信されていません。',
     serviceEnded: '今日のバスは終わりました',
     serviceEndedMessage: '次の始発から表示しています。',
@@ -107,7 +106,6 @@ export const busText = defineText({
     showLater: 'あとの便も表示',
     showFewer: '表示を減らす',
     due: 'まもなく',
-    inMinutes: '{{count}}分後',
     status: {
       scheduled: '時刻表',
       onTime: '定刻',
