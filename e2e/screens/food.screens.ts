@@ -6,6 +6,7 @@ const BEFORE_LUNCH: ScreenState = {
   ...FOOD,
   now: '2027-01-26T11:10',
   typicalWeek: true,
+  registrations: [{ code: '31LA012', typedRoom: '1C306' }],
   steps: ({ tap }) => tap('昼休みに行ける', 'Lunch that fits'),
 };
 
@@ -48,10 +49,10 @@ export const states: ScreenStates = {
     },
   },
   'lunch-that-fits': BEFORE_LUNCH,
-  'lunch-no-classes': { ...BEFORE_LUNCH, typicalWeek: false },
+  'lunch-no-classes': { ...BEFORE_LUNCH, typicalWeek: false, registrations: [] },
   'lunch-unknown-room': {
     ...BEFORE_LUNCH,
-    registrations: [{ code: 'GB40601', typedRoom: '研究室' }],
+    registrations: [{ code: '31LA012', typedRoom: '研究室' }],
   },
   'location-denied': {
     ...FOOD,

@@ -108,6 +108,5 @@ export function FoodScreen() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  // The padding contains the chip row's negative margins, so Android delivers touches there.
   filterBar: { position: 'absolute', left: 0, right: 0, paddingHorizontal: SCREEN_MARGIN },
 }));

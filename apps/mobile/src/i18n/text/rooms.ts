@@ -2,7 +2,7 @@ import { defineText } from '../define-text';
 
 export const roomsText = defineText({
   en: {
-    title: 'Where is this room?',
+    title: 'Room location',
     floor: 'Floor {{floor}}',
     nearestStop: 'Nearest bus stop · {{minutes}} min on foot',
     directions: 'Directions',
