@@ -8,6 +8,7 @@ import type { Restaurant } from '@campus/domain/restaurants/restaurant';
 
 import { prepareResponse, type PreparedResponse } from '../http/prepared-response.ts';
 import { INITIAL_REVISION } from './revision-history.ts';
+import { serializeContent } from './serialize-content.ts';
 
 export type Item = Course | Exam | Restaurant | Quest | Building;
 
@@ -49,7 +50,7 @@ export function getCollectionResponse(
   const cacheKey = `${request.term}:${request.sinceRevision}`;
   const response =
     responseCache.get(cacheKey) ??
-    prepareResponse(JSON.stringify(listChanges(collection, request)));
+    serializeContent(listChanges(collection, request)).then(prepareResponse);
 
   responseCache.delete(cacheKey);
   responseCache.set(cacheKey, response);

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { FastifyPluginCallbackTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyReply } from 'fastify';
 import { Type, type Static } from 'typebox';
@@ -53,6 +55,8 @@ export const contentRoutes: FastifyPluginCallbackTypebox<{ contentStore: Content
   { contentStore },
   done,
 ) => {
+  let sendQueue = Promise.resolve();
+
   async function sendItems(
     reply: FastifyReply,
     table: ItemTable,
@@ -67,6 +71,10 @@ export const contentRoutes: FastifyPluginCallbackTypebox<{ contentStore: Content
       sinceRevision: resolveRevision(history, scope, query.updated_since ?? ''),
       nextCursor: formatCursor(scope, collection.revisionId),
     });
+    // Sends one response per event loop iteration. Writing the catalog to every waiting client in
+    // one iteration would delay the bus routes.
+    sendQueue = sendQueue.then(() => setImmediate());
+    await sendQueue;
     await sendPreparedResponse(reply, response, MAX_AGE_SEC);
   }
 
