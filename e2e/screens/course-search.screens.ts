@@ -21,9 +21,9 @@ export const states: ScreenStates = {
   'term-filter': { ...SEARCH, steps: ({ tap }) => tap('学期: 秋C', 'Term: Fall C') },
   'free-slots': { ...SEARCH, steps: ({ tap }) => tap('空きコマのみ', 'Free slots only') },
   'tight-transfer': {
-    route: '/course-search?day=3&period=3',
+    route: '/course-search?day=3&period=5',
     settings: { travelMode: 'walk' },
-    registrations: [{ code: 'GB13024', typedRoom: '5C216' }],
+    registrations: [{ code: 'GB31701', typedRoom: '7A106' }],
   },
   'no-match': { ...SEARCH, steps: searchFor('錬金術', 'alchemy') },
   conflict: {
@@ -45,7 +45,11 @@ export const states: ScreenStates = {
   'first-download': { route: '/course-search', cachedAt: null, sourceFaults: { courses: 'hang' } },
   'download-failed': { route: '/course-search', cachedAt: null, sourceFaults: { courses: 'fail' } },
   'no-catalog-offline': { route: '/course-search', cachedAt: null, isOnline: false },
-  'year-not-published': { route: '/course-search', now: '2027-03-20T10:00' },
+  'year-not-published': {
+    route: '/course-search',
+    now: '2027-03-20T10:00',
+    content: { courses: [] },
+  },
   'data-from-date': {
     ...SEARCH,
     cachedAt: '2027-01-10T08:00',

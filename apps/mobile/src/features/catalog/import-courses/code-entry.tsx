@@ -41,7 +41,7 @@ export function CodeEntry({ courseCodes, text, onChangeText }: CodeEntryProps) {
   );
 
   return (
-    <StackScreen title={t('imports.courses.title')} footer={footer}>
+    <StackScreen navigation="close" title={t('imports.courses.title')} footer={footer}>
       <View>
         <EmptyState
           isCompact

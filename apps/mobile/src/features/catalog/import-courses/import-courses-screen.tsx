@@ -23,7 +23,11 @@ export function ImportCoursesScreen() {
   }
 
   function renderPlaceholder(placeholder: ReactNode) {
-    return <StackScreen title={t('imports.courses.title')}>{placeholder}</StackScreen>;
+    return (
+      <StackScreen navigation="close" title={t('imports.courses.title')}>
+        {placeholder}
+      </StackScreen>
+    );
   }
 
   function renderPreview() {

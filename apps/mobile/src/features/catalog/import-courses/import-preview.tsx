@@ -59,6 +59,7 @@ export function ImportPreview({ academicYear, courseCodes, courses }: ImportPrev
 
   return (
     <StackScreen
+      navigation="close"
       title={t('imports.courses.title')}
       action={
         <IconButton icon={RotateCcwIcon} label={t('imports.courses.startOver')} onPress={clear} />

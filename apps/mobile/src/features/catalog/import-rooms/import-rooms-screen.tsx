@@ -22,7 +22,7 @@ export function ImportRoomsScreen() {
 
   if (state.kind === 'reading') {
     return (
-      <StackScreen title={title}>
+      <StackScreen navigation="close" title={title}>
         <EmptyState
           icon={FileSpreadsheetIcon}
           title={t('imports.rooms.reading')}
@@ -35,7 +35,11 @@ export function ImportRoomsScreen() {
   }
   if (state.kind === 'done') {
     return (
-      <StackScreen title={title} footer={<Button label={t('common.done')} onPress={goBack} />}>
+      <StackScreen
+        navigation="close"
+        title={title}
+        footer={<Button label={t('common.done')} onPress={goBack} />}
+      >
         <ImportedRoomsSummary academicYear={academicYear} roomCount={state.roomCount} />
       </StackScreen>
     );
@@ -55,7 +59,7 @@ export function ImportRoomsScreen() {
     </>
   );
   return (
-    <StackScreen title={title} footer={footer}>
+    <StackScreen navigation="close" title={title} footer={footer}>
       <RoomImportSteps academicYear={academicYear} />
     </StackScreen>
   );

@@ -33,8 +33,9 @@ export function ImportedRoomsSummary({ academicYear, roomCount }: ImportedRoomsS
               <ListRow
                 key={registration.courseId}
                 leading={<HueBar hue={registration.hue} />}
+                isTitleBold
                 title={formatCourseTitle(registration.course)}
-                value={getRoom(registration) ?? t('imports.rooms.noRoom')}
+                subtitle={getRoom(registration) ?? t('imports.rooms.noRoom')}
               />
             ))}
           </ListGroup>
