@@ -30,7 +30,7 @@ const SOFTWARE_BY_LICENSE = {
 export function PrivacyScreen() {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('settings.data.privacy')}>
+    <StackScreen title={t('settings.privacy.title')}>
       <ListGroup>
         {TOPICS.map(({ topic, icon, tint }) => (
           <ListRow

@@ -6,7 +6,7 @@ export const settingsText = defineText({
     system: 'Same as device',
     account: {
       title: 'Account',
-      guest: 'Not linked. Link it to sync your assignments.',
+      guest: 'Link it to sync your assignments',
       linked: 'Linked',
       lastSynced: 'Last synced: {{dateTime}}',
       needsAttention: 'Sync needs your attention',
@@ -65,6 +65,7 @@ export const settingsText = defineText({
     unofficial: 'This is an unofficial app. It is not affiliated with the University of Tsukuba.',
     version: 'Version {{version}}',
     privacy: {
+      title: 'Privacy',
       deviceTitle: 'Your data stays on this phone',
       device:
         'Your timetable, events, assignments and photos are stored only here. There are no accounts, ads or analytics.',
@@ -92,7 +93,7 @@ export const settingsText = defineText({
     system: '端末に合わせる',
     account: {
       title: 'アカウント',
-      guest: '未連携。連携すると課題が自動で届きます。',
+      guest: '連携すると課題が自動で届きます',
       linked: '連携中',
       lastSynced: '最終同期: {{dateTime}}',
       needsAttention: '同期の確認が必要です',
@@ -112,9 +113,9 @@ export const settingsText = defineText({
       denied: 'オフ',
       undetermined: '未設定',
       exactAlarms: '時刻どおりの通知を許可',
-      exactAlarmsHint: '許可しないと、通知が遅れることがあります。',
+      exactAlarmsHint: '未許可だと通知が遅れることも',
       calendarNotices: '学年暦のお知らせ',
-      calendarNoticesHint: '振替授業日と履修登録期限の前の晩に通知',
+      calendarNoticesHint: '振替授業日と履修登録期限の前夜',
     },
     defaults: {
       title: 'リマインダーの初期設定',
@@ -129,7 +130,7 @@ export const settingsText = defineText({
       homeStop: '自宅のバス停',
       notSet: '未設定',
       leaveReminder: '出発の時間を知らせる',
-      leaveReminderHint: '最初の授業に間に合うバスの10分前に通知',
+      leaveReminderHint: '授業に間に合うバスの10分前',
       leaveReminderNeedsStop: '先に自宅のバス停を選んでください',
       mode: '教室間の移動',
       walk: '徒歩',
@@ -151,6 +152,7 @@ export const settingsText = defineText({
     unofficial: '筑波大学とは関係のない非公式アプリです。',
     version: 'バージョン {{version}}',
     privacy: {
+      title: 'プライバシー',
       deviceTitle: 'データはこの端末の中だけ',
       device:
         '時間割・予定・課題・写真は、この端末にだけ保存されます。アカウント登録も、広告も、利用状況の収集もありません。',
