@@ -25,7 +25,7 @@ export function PhoneFrame({ preview, children }: { preview: Preview; children: 
       )}
       <div className="home-indicator" />
       {isPanelOpen && (
-        <dialog ref={showDialog} className="panel-sheet" closedby="any" onClose={closePanel}>
+        <dialog ref={showDialog} className="panel-sheet" onClose={closePanel}>
           <ControlPanel preview={preview} onClose={closePanel} />
         </dialog>
       )}
