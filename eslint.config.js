@@ -91,6 +91,11 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...HERMES_SYNTAX] },
   },
   {
+    // A missing translation and a failure of the logger itself have nowhere else to go.
+    files: ['apps/mobile/src/{i18n/i18n,platform/logger/phone-logger}.ts'],
+    rules: { 'no-console': 'off' },
+  },
+  {
     files: ['apps/mobile/src/**/*.{ts,tsx}'],
     ignores: ['apps/mobile/src/ui/**', ...TEST_FILES],
     rules: {

@@ -23,7 +23,6 @@ export function createPhoneLogger(clock: Clock): Logger {
         appendLine(line);
       } catch (error) {
         // The caller is already handling a failure, which can be the same full disk.
-        // eslint-disable-next-line no-console
         console.warn(`Writing errors.log failed for "${line}".`, error);
       }
     },

@@ -13,13 +13,17 @@ import type { IosWidgetProps } from './ios-widget-props';
 import { createIosWidget } from './phone-ios-widget';
 
 let mockTimeline: WidgetTimelineEntry<IosWidgetProps>[] = [];
+let mockInitialProps: IosWidgetProps;
 
 jest.mock('expo-widgets', () => ({
-  createWidget: () => ({
-    updateTimeline: (entries: typeof mockTimeline) => {
-      mockTimeline = entries;
-    },
-  }),
+  createWidget: (_name: string, _layout: string, initialProps: IosWidgetProps) => {
+    mockInitialProps = initialProps;
+    return {
+      updateTimeline: (entries: typeof mockTimeline) => {
+        mockTimeline = entries;
+      },
+    };
+  },
 }));
 
 const renderLayout = loadIosLayout({ ...SwiftUI, ...SwiftUIModifiers });
@@ -31,7 +35,7 @@ async function renderWidget(sources: WidgetSources, options: RenderOptions = {})
   const { displayTime = sources.now, ...environment } = options;
   await createIosWidget(createFakeClock(sources.now)).setSnapshot(buildWidgetSnapshot(sources));
   const entry = mockTimeline.findLast(({ date }) => date.getTime() <= displayTime);
-  const layout = renderLayout(entry?.props ?? {}, {
+  const layout = renderLayout(entry?.props ?? mockInitialProps, {
     widgetFamily: 'systemSmall',
     colorScheme: 'light',
     widgetRenderingMode: 'fullColor',

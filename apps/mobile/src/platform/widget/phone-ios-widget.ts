@@ -8,7 +8,8 @@ import type { Widget } from './widget';
 
 /** WidgetKit shows each timeline entry at its date, without running the app. */
 export function createIosWidget(clock: Clock): Widget {
-  const nativeWidget = createWidget(widgetName, renderIosWidget);
+  // Without initial props, the layout receives `undefined` when WidgetKit draws its placeholder.
+  const nativeWidget = createWidget(widgetName, renderIosWidget, {});
   return {
     setSnapshot: async (snapshot) =>
       nativeWidget.updateTimeline(buildIosTimeline(snapshot, clock.getNow())),
