@@ -1,0 +1,176 @@
+import { BUILDING_3A, BUILDING_7A } from '@campus/domain/test/map-builders';
+import {
+  buildCourse,
+  buildEvent,
+  buildRegistration,
+  buildSchedule,
+} from '@campus/domain/test/builders';
+import { toInstant } from '@campus/domain/time';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp, renderApp, waitForDerivedState } from '../../../test/render-app';
+import { seedContext } from '../../../test/seed';
+import { createTestServices } from '../../../test/test-services';
+
+const registration = buildRegistration({ typedRoom: '3A202' });
+const TUESDAY_CELL = 'Tuesday, Periods 3–4, Information Theory, 3A202';
+
+function createServicesAt(date, time) {
+  const services = createTestServices({ now: toInstant(date, time) });
+  services.sharedData.buildings.publish([BUILDING_3A, BUILDING_7A]);
+  return services;
+}
+
+describe('grid', () => {
+  it('reads a cell as day, periods, course and room', async () => {
+    await renderApp({ registrations: [registration] });
+
+    expect(screen.getByRole('button', { name: TUESDAY_CELL })).toBeVisible();
+  });
+
+  it('labels a substitute day in its header', async () => {
+    await renderApp({ services: createServicesAt('2027-01-13', '08:00') });
+
+    expect(
+      screen.getByRole('button', { name: /Wed, 13, as Mon, Monday’s timetable/ }),
+    ).toBeVisible();
+  });
+
+  it('offers both a course and the event that overlaps it', async () => {
+    const events = [buildEvent({ title: 'Quiz', startTime: '12:15', endTime: '13:30' })];
+    const { user } = await renderApp({ registrations: [registration], events });
+
+    await user.press(screen.getByRole('button', { name: `${TUESDAY_CELL}, also Quiz` }));
+
+    expect(await screen.findByRole('button', { name: /^Quiz/ })).toBeOnTheScreen();
+  });
+
+  it('shows the dated events of the next week', async () => {
+    const events = [buildEvent({ recurrence: { kind: 'once', date: '2027-02-02' } })];
+    const { user } = await renderApp({ events });
+
+    await user.press(screen.getByRole('button', { name: 'More actions' }));
+    await user.press(await screen.findByRole('button', { name: 'Next week' }));
+
+    expect(
+      await screen.findByRole('button', { name: /Tuesday, Period 6, Band practice/ }),
+    ).toBeVisible();
+  });
+
+  it('shows the term chosen in the picker', async () => {
+    const { user } = await renderApp({ registrations: [registration] });
+
+    await user.press(screen.getByRole('button', { name: 'Fall C' }));
+    await user.press(await screen.findByRole('radio', { name: /Fall A/ }));
+
+    expect(await screen.findByRole('button', { name: 'Tuesday, Period 3, empty' })).toBeVisible();
+  });
+
+  it('moves to the new date when midnight passes', async () => {
+    const { services } = await renderApp({ services: createServicesAt('2027-01-26', '23:59') });
+
+    await act(() => services.clock.advanceMinutes(1));
+
+    expect(screen.getByText('Wed, Jan 27 · Week 4')).toBeVisible();
+  });
+
+  it('draws after a cold start with at most 10 SQL statements and no catalog read', async () => {
+    const installedServices = createTestServices();
+    await seedContext(installedServices, {
+      registrations: [registration],
+      settings: { homeStopName: '平砂学生宿舎前' },
+    });
+    const services = { ...installedServices };
+    services.sharedData.pauseResponses();
+    services.sql.statements.length = 0;
+    // The jobs start on the frame after the first one.
+    const frameSpy = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+
+    await launchApp(services);
+    await screen.findByRole('button', { name: TUESDAY_CELL });
+    frameSpy.mockRestore();
+
+    const statements = services.sql.statements.map(({ statement }) => statement);
+    expect(statements.length).toBeLessThanOrEqual(10);
+    expect(statements.join()).not.toMatch(/"course(s|_\w+)"/);
+  });
+});
+
+describe('next-class card', () => {
+  it('counts down to the next class', async () => {
+    await renderApp({
+      registrations: [registration],
+      services: createServicesAt('2027-01-26', '11:57'),
+    });
+
+    expect(
+      screen.getByRole('button', { name: /Information Theory.*3A202.*18.*min.*12:15/ }),
+    ).toBeVisible();
+  });
+
+  it('names an earlier bus after a cancellation', async () => {
+    const services = createServicesAt('2027-01-26', '11:20');
+    await renderApp({
+      services,
+      registrations: [registration],
+      settings: { homeStopName: 'つくばセンター' },
+    });
+    await screen.findByText('Take the 11:50 bus');
+
+    services.bus.cancelTrip('counterclockwise-weekday-1150');
+    await act(() => services.device.setInForeground(false));
+    await act(() => services.device.setInForeground(true));
+
+    expect(await screen.findByText('Disruption: take the 11:40 bus')).toBeVisible();
+  });
+
+  it('schedules a reminder to leave for that bus', async () => {
+    const { services, context } = await renderApp({
+      services: createServicesAt('2027-01-26', '11:20'),
+      registrations: [registration],
+      settings: { homeStopName: 'つくばセンター', isLeaveReminderEnabled: true },
+    });
+    await screen.findByText('Take the 11:50 bus');
+
+    await waitForDerivedState(context);
+
+    expect(services.notifications.listPending()[0]).toMatchObject({
+      fireAt: toInstant('2027-01-26', '11:40'),
+      title: 'Time to leave',
+    });
+  });
+});
+
+describe('agenda', () => {
+  it('lists a Sunday event', async () => {
+    await renderApp({
+      path: '/agenda',
+      events: [buildEvent({ recurrence: { kind: 'once', date: '2027-01-31' } })],
+    });
+
+    expect(screen.getByRole('button', { name: /Band practice/ })).toBeVisible();
+  });
+
+  it('warns of a tight transfer', async () => {
+    const course = buildCourse({
+      code: 'X',
+      room: '7A106',
+      schedules: [buildSchedule(['fall_C'], { 2: [5] })],
+    });
+    await renderApp({
+      path: '/agenda',
+      services: createServicesAt('2027-02-09', '09:00'),
+      registrations: [registration, buildRegistration({ course })],
+    });
+
+    expect(await screen.findByText('21 min by bicycle, 15 min break')).toBeVisible();
+  });
+
+  it('opens from a tapped notification', async () => {
+    const { services } = await renderApp();
+
+    await act(() => services.notifications.tap('/agenda?date=2027-01-13'));
+
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'Agenda' })).toBeVisible());
+  });
+});

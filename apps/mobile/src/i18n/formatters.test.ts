@@ -1,0 +1,39 @@
+import { buildSchedule } from '@campus/domain/test/builders';
+import { toInstant } from '@campus/domain/time';
+
+import { createFormatters } from './formatters';
+
+const japanese = createFormatters('ja', true);
+const english = createFormatters('en', true);
+
+it.each([
+  [
+    buildSchedule(['fall_C'], { 2: [3, 4], 5: [3, 4] }),
+    '秋C 火3,4・金3,4',
+    'Fall C Tue 3,4 · Fri 3,4',
+  ],
+  [buildSchedule(['fall_A', 'fall_B'], { 1: [3, 4, 5] }), '秋AB 月3–5', 'Fall AB Mon 3–5'],
+  [
+    buildSchedule(['spring_C', 'fall_A'], {}, ['集中']),
+    '春C 秋A 集中',
+    'Spring C, Fall A Intensive',
+  ],
+  [buildSchedule(['summer_break'], {}, ['NT']), '夏休み NT', 'Summer break NT'],
+  [buildSchedule([], {}), '曜時限なし', 'No fixed slot'],
+])('formats schedule %#', (schedule, expectedJapanese, expectedEnglish) => {
+  expect([japanese.formatSchedule(schedule), english.formatSchedule(schedule)]).toEqual([
+    expectedJapanese,
+    expectedEnglish,
+  ]);
+});
+
+it('names the day after the current one in Japan', () => {
+  const now = toInstant('2027-01-26', '23:59');
+  expect(japanese.formatRelativeDateTime(toInstant('2027-01-27', '08:40'), now)).toBe('明日 8:40');
+});
+
+it('keeps placeholder syntax in a title as text', () => {
+  expect(english.t('timetable.alsoEvents', { titles: '{{titles}} $t(common.save) <b>' })).toBe(
+    'also {{titles}} $t(common.save) <b>',
+  );
+});
