@@ -12,27 +12,6 @@ const DEFAULT_CELLS = {
   titleEn: 'Information Theory',
 };
 
-export const CATALOG_HEADER = [
-  '科目番号',
-  '科目名',
-  '授業方法',
-  '単位数',
-  '標準履修年次',
-  '実施学期',
-  '曜時限',
-  '担当教員',
-  '授業概要',
-  '備考',
-  '科目等履修生申請可否',
-  '申請条件',
-  '短期留学生申請可否',
-  '申請条件',
-  '英語(日本語)科目名',
-  '科目コード',
-  '要件科目名',
-  'データ更新日',
-];
-
 /** Returns the 18 cells of one row of a KdB export. */
 export function buildCatalogRow(overrides: Partial<typeof DEFAULT_CELLS> = {}): string[] {
   const { code, title, credits, terms, slots, instructor, remarks, titleEn } = {

@@ -10,9 +10,9 @@ import {
   buildCatalogRow,
   buildCsvFile,
   buildXlsxFile,
-  CATALOG_HEADER,
   formatCsv,
 } from '../../test/catalog-files.ts';
+import { DEFAULT_HEADER } from './catalog-columns.ts';
 import { CatalogImportError } from './catalog-import-error.ts';
 import { parseCatalog, type Catalog } from './parse-catalog.ts';
 
@@ -36,15 +36,15 @@ describe('file forms', () => {
     ['spaces around cells', buildCsvFile([ROW.map((cell) => ` ${cell}\u3000`)])],
     ['a title row', buildCsvFile([['2026年度 開設科目'], ROW])],
     ['a lower-case, full-width code', buildCsvFile([buildCatalogRow({ code: 'ｇｂ40601' })])],
-    ['reordered columns', buildCsvFile([CATALOG_HEADER.toReversed(), ROW.toReversed()])],
-    ['a repeated header and course', buildCsvFile([CATALOG_HEADER, ROW, CATALOG_HEADER, ROW])],
+    ['reordered columns', buildCsvFile([DEFAULT_HEADER.toReversed(), ROW.toReversed()])],
+    ['a repeated header and course', buildCsvFile([DEFAULT_HEADER, ROW, DEFAULT_HEADER, ROW])],
     [
       'a category line, a header and a row without a code',
-      buildCsvFile([['情報学群'], CATALOG_HEADER, ROW.with(0, ''), ROW]),
+      buildCsvFile([['情報学群'], DEFAULT_HEADER, ROW.with(0, ''), ROW]),
     ],
     [
       'a 教室 column, which is not published',
-      buildCsvFile([CATALOG_HEADER.toSpliced(7, 0, '教室'), ROW.toSpliced(7, 0, '3A204')]),
+      buildCsvFile([DEFAULT_HEADER.toSpliced(7, 0, '教室'), ROW.toSpliced(7, 0, '3A204')]),
     ],
   ])('reads CSV with %s', async (_form, file) => {
     expect((await parseCatalog(file, 2026)).courses).toEqual([EXPECTED_COURSE]);
@@ -56,14 +56,14 @@ describe('file forms', () => {
       [''],
       [''],
       [''],
-      CATALOG_HEADER,
+      DEFAULT_HEADER,
       ROW,
     ]);
     expect((await parseCatalog(file, 2026)).courses).toEqual([EXPECTED_COURSE]);
   });
 
   it('reads a numeric XLSX cell as a course code', async () => {
-    const file = await buildXlsxFile([CATALOG_HEADER, [3672002, ...ROW.slice(1)]]);
+    const file = await buildXlsxFile([DEFAULT_HEADER, [3672002, ...ROW.slice(1)]]);
     expect((await parseCatalog(file, 2026)).courses[0]?.id).toBe('2026:3672002');
   });
 });
@@ -84,7 +84,7 @@ describe('cells', () => {
   });
 
   it('reports a row without a code', async () => {
-    const { skippedRowNumbers } = await parseRows([CATALOG_HEADER, ROW, ROW.with(0, '')]);
+    const { skippedRowNumbers } = await parseRows([DEFAULT_HEADER, ROW, ROW.with(0, '')]);
     expect(skippedRowNumbers).toEqual([3]);
   });
 });
@@ -111,7 +111,7 @@ describe('faults', () => {
   });
 
   it('names a column that the header lacks', async () => {
-    await expect(parseRows([CATALOG_HEADER.with(6, '時限'), ROW])).rejects.toThrow(
+    await expect(parseRows([DEFAULT_HEADER.with(6, '時限'), ROW])).rejects.toThrow(
       'The header row has no 曜時限 column.',
     );
   });
@@ -160,7 +160,7 @@ describe('faults', () => {
   });
 
   it('rejects a truncated XLSX file', async () => {
-    const file = await buildXlsxFile([CATALOG_HEADER, ROW]);
+    const file = await buildXlsxFile([DEFAULT_HEADER, ROW]);
     await expect(parseCatalog(file.subarray(0, 900), 2026)).rejects.toThrow(
       'not a readable XLSX file',
     );
@@ -193,8 +193,8 @@ describe('any input', () => {
   it('returns a catalog or a named error for random and corrupt bytes', async () => {
     const files = fc.oneof(
       fc.uint8Array().map((bytes) => Buffer.from(bytes)),
-      createCorruptFileArbitrary(buildCsvFile([CATALOG_HEADER, ROW])),
-      createCorruptFileArbitrary(await buildXlsxFile([CATALOG_HEADER, ROW])),
+      createCorruptFileArbitrary(buildCsvFile([DEFAULT_HEADER, ROW])),
+      createCorruptFileArbitrary(await buildXlsxFile([DEFAULT_HEADER, ROW])),
     );
     await fc.assert(fc.asyncProperty(files, expectCatalogOrNamedError), { seed: 1, numRuns: 600 });
   });
