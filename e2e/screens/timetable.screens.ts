@@ -15,7 +15,7 @@ export const states: ScreenStates = {
   'bus-advice': {
     route: '/',
     typicalWeek: true,
-    now: '2027-01-26T09:35',
+    now: '2027-01-27T08:05',
     settings: { homeStopName: '平砂学生宿舎前' },
   },
   empty: { route: '/' },

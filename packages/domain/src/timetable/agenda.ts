@@ -1,6 +1,6 @@
 import type { Assignment } from '../assignments/assignment.ts';
 import { getAcademicDay, type AcademicDay } from '../calendar/academic-day.ts';
-import { listDates, toLocalDate, type DateRange, type Instant } from '../time.ts';
+import { DAY_MS, listDates, toInstant, type DateRange, type Instant } from '../time.ts';
 import { listOccurrences, type Occurrence, type Timetable } from './occurrences.ts';
 import {
   findOccurrenceTransfer,
@@ -9,24 +9,32 @@ import {
 } from './tight-transfers.ts';
 
 /** `transfer` is the way from the previous occurrence, when the break is too short for it. */
-export type AgendaEntry = { occurrence: Occurrence; transfer: TightTransfer | null };
+export type OccurrenceEntry = {
+  kind: 'occurrence';
+  time: Instant;
+  occurrence: Occurrence;
+  transfer: TightTransfer | null;
+};
+export type DeadlineEntry = { kind: 'deadline'; time: Instant; assignment: Assignment };
 
 export type AgendaDay = {
   academicDay: AcademicDay;
-  entries: AgendaEntry[];
-  dueAssignments: (Assignment & { dueAt: Instant })[];
+  /** Sorted by time. */
+  entries: (OccurrenceEntry | DeadlineEntry)[];
 };
 
 export function isCanceledClass(occurrence: Occurrence): boolean {
   return occurrence.kind === 'course' && occurrence.isCanceled;
 }
 
-function createEntries(occurrences: Occurrence[], conditions: TravelConditions): AgendaEntry[] {
+function createEntries(occurrences: Occurrence[], conditions: TravelConditions): OccurrenceEntry[] {
   const attended = occurrences.filter((occurrence) => !isCanceledClass(occurrence));
   return occurrences.map((occurrence) => {
     const index = attended.indexOf(occurrence);
     const previous = index > 0 ? attended[index - 1] : undefined;
     return {
+      kind: 'occurrence',
+      time: occurrence.startsAt,
       occurrence,
       transfer: previous ? findOccurrenceTransfer(previous, occurrence, conditions) : null,
     };
@@ -41,17 +49,18 @@ export function listAgendaDays(
   conditions: TravelConditions,
 ): AgendaDay[] {
   const occurrences = listOccurrences(timetable, range, { includeCanceled: true });
-  const openDeadlines = assignments.flatMap(({ dueAt, ...assignment }) =>
-    dueAt === null || assignment.completedAt !== null
+  const deadlines = assignments.flatMap((assignment): DeadlineEntry[] =>
+    assignment.dueAt === null || assignment.completedAt !== null
       ? []
-      : [{ ...assignment, dueAt, dueDate: toLocalDate(dueAt) }],
+      : [{ kind: 'deadline', time: assignment.dueAt, assignment }],
   );
-  return listDates(range).map((date) => ({
-    academicDay: getAcademicDay(timetable.calendars, date),
-    entries: createEntries(
-      occurrences.filter((occurrence) => occurrence.date === date),
-      conditions,
-    ),
-    dueAssignments: openDeadlines.filter(({ dueDate }) => dueDate === date),
-  }));
+  return listDates(range).map((date) => {
+    const dayStart = toInstant(date);
+    const dayOccurrences = occurrences.filter((occurrence) => occurrence.date === date);
+    const entries = [
+      ...createEntries(dayOccurrences, conditions),
+      ...deadlines.filter(({ time }) => dayStart <= time && time < dayStart + DAY_MS),
+    ].sort((left, right) => left.time - right.time);
+    return { academicDay: getAcademicDay(timetable.calendars, date), entries };
+  });
 }

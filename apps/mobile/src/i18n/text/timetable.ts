@@ -62,7 +62,7 @@ export const timetableText = defineText({
   ja: {
     weekNumber: '第{{weekNumber}}週',
     weekRange: '{{startDate}}〜{{endDate}}',
-    termStartsOn: '{{date}}から',
+    termStartsOn: '{{date}}に開始',
     provisionalDates: '日程は仮',
     addCourse: '授業を追加',
     menu: 'その他の操作',

@@ -1,7 +1,13 @@
 import type { RegistrationLookup } from '@campus/domain/assignments/assignment-course';
+import type { Registration } from '@campus/domain/courses/registration';
 import { getAssignmentPath, getOccurrencePath } from '@campus/domain/item-paths';
 import { countDaysBetween, toInstant, toLocalTime } from '@campus/domain/time';
-import { isCanceledClass, type AgendaDay, type AgendaEntry } from '@campus/domain/timetable/agenda';
+import {
+  isCanceledClass,
+  type AgendaDay,
+  type DeadlineEntry,
+  type OccurrenceEntry,
+} from '@campus/domain/timetable/agenda';
 import { router } from 'expo-router';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
@@ -20,7 +26,7 @@ import { RADII, SPACING } from '../../../ui/tokens';
 import { getDayLabel } from '../day-labels';
 import { AgendaRow } from './agenda-row';
 
-function OccurrenceRow({ occurrence, transfer }: AgendaEntry) {
+function OccurrenceRow({ occurrence, transfer }: OccurrenceEntry) {
   const styles = useStyles();
   const { t, joinParts, formatLocalTime, formatTime, formatOccurrenceTitle, formatPeriods } =
     useFormatters();
@@ -63,14 +69,33 @@ function OccurrenceRow({ occurrence, transfer }: AgendaEntry) {
   );
 }
 
+function DeadlineRow({
+  time,
+  assignment,
+  registration,
+}: DeadlineEntry & { registration: Registration | null }) {
+  const { t, formatTime, formatCourseTitle } = useFormatters();
+  return (
+    <AgendaRow
+      time={formatTime(time)}
+      timeCaption={t('timetable.agenda.due')}
+      hue={registration?.hue ?? 'neutral'}
+      title={assignment.title}
+      subtitle={
+        registration ? formatCourseTitle(registration.course) : (assignment.courseTitle ?? '')
+      }
+      onPress={() => router.push(getAssignmentPath(assignment.id))}
+    />
+  );
+}
+
 type Props = { day: AgendaDay; findRegistration: RegistrationLookup };
 
 export function AgendaDaySection({ day, findRegistration }: Props) {
   const formatters = useFormatters();
-  const { t, joinParts, formatDate, formatRelativeDate, formatTime, formatCourseTitle } =
-    formatters;
+  const { t, joinParts, formatDate, formatRelativeDate } = formatters;
   const today = useToday();
-  const { academicDay, entries, dueAssignments } = day;
+  const { academicDay, entries } = day;
   const { date } = academicDay;
   const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
 
@@ -84,28 +109,18 @@ export function AgendaDaySection({ day, findRegistration }: Props) {
       color={academicDay.kind === 'substitute' ? 'warning' : date === today ? 'accent' : undefined}
     >
       <ListGroup>
-        {entries.map((entry) => (
-          <OccurrenceRow key={entry.occurrence.key} {...entry} />
-        ))}
-        {dueAssignments.map((assignment) => {
-          const registration = findRegistration(assignment);
-          return (
-            <AgendaRow
-              key={assignment.id}
-              time={formatTime(assignment.dueAt)}
-              timeCaption={t('timetable.agenda.due')}
-              hue={registration?.hue ?? 'neutral'}
-              title={assignment.title}
-              subtitle={
-                registration
-                  ? formatCourseTitle(registration.course)
-                  : (assignment.courseTitle ?? '')
-              }
-              onPress={() => router.push(getAssignmentPath(assignment.id))}
+        {entries.map((entry) =>
+          entry.kind === 'occurrence' ? (
+            <OccurrenceRow key={entry.occurrence.key} {...entry} />
+          ) : (
+            <DeadlineRow
+              key={entry.assignment.id}
+              {...entry}
+              registration={findRegistration(entry.assignment)}
             />
-          );
-        })}
-        {entries.length + dueAssignments.length === 0 && (
+          ),
+        )}
+        {entries.length === 0 && (
           <ListRow title={t('timetable.agenda.emptyDay')} titleColor="textSecondary" />
         )}
       </ListGroup>

@@ -8,7 +8,7 @@ import { useTextScale } from '../../../ui/text-scale';
 import type { Tint } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 
-const TIME_COLUMN_WIDTH = 46;
+const TIME_COLUMN_WIDTH = 50;
 const MAX_TIME_SCALE = 1.4;
 
 type Props = {

@@ -1,7 +1,7 @@
 import { getWeekday } from '@campus/domain/time';
 import type { GridCell, GridDay } from '@campus/domain/timetable/week-grid';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/i18n-provider';
@@ -10,8 +10,6 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
 import { getCellLayout, getColumnWeight, type RowLayout } from './grid-layout';
 import { ItemCell } from './item-cell';
-
-const TYPICAL_COLUMN_WIDTH = 58;
 
 type Props = {
   gridDay: GridDay;
@@ -24,7 +22,6 @@ type Props = {
 export function DayColumn({ gridDay, rows, isDimmed, onCellPress, children }: Props) {
   const styles = useStyles();
   const { t, formatWeekday, formatPeriods } = useFormatters();
-  const [width, setWidth] = useState(TYPICAL_COLUMN_WIDTH);
   const { date } = gridDay.academicDay;
   const day = getWeekday(date);
 
@@ -52,7 +49,6 @@ export function DayColumn({ gridDay, rows, isDimmed, onCellPress, children }: Pr
         cell={cell}
         day={day}
         layout={getCellLayout(rows, cell)}
-        columnWidth={width}
         isDimmed={cell.item.kind === 'course' && (isDimmed || isCanceled)}
         onPress={onCellPress}
       />
@@ -61,10 +57,7 @@ export function DayColumn({ gridDay, rows, isDimmed, onCellPress, children }: Pr
 
   // Rendering in period order is what makes a screen reader read the day from top to bottom.
   return (
-    <View
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ flex: getColumnWeight(gridDay) }}
-    >
+    <View style={{ flex: getColumnWeight(gridDay) }}>
       {rows.flatMap((_, index) =>
         gridDay.emptyPeriods.includes(index + 1)
           ? [renderEmptyCell(index + 1)]

@@ -8,48 +8,33 @@ import { useFormatters } from '../../../i18n/i18n-provider';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
-import { useTextScale } from '../../../ui/text-scale';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
-import { RADII, TEXT_VARIANTS } from '../../../ui/tokens';
-import { abbreviateLongWords } from './abbreviate-words';
+import { RADII } from '../../../ui/tokens';
+import { CellTitle } from './cell-title';
 import type { RowLayout } from './grid-layout';
 import { summarizeItem } from './item-summary';
 
-const MAX_CELL_TEXT_SCALE = 1.2;
 const CELL_PADDING = 4;
 const FOOTER_ROW_HEIGHT = 17;
-const LATIN_FONT_SIZE = 10;
-const AVERAGE_LETTER_WIDTH = 5.2;
-const MIN_LETTER_COUNT = 6;
 
 type Props = {
   cell: GridCell;
   day: Weekday;
   layout: RowLayout;
-  columnWidth: number;
   /** The course does not meet on this date. */
   isDimmed: boolean;
   onPress: (cell: GridCell) => void;
 };
 
-export function ItemCell({ cell, day, layout, columnWidth, isDimmed, onPress }: Props) {
+export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
   const styles = useStyles();
   const formatters = useFormatters();
   const { t, formatWeekday, formatPeriods } = formatters;
   const { title, detail, hue, notice } = summarizeItem(cell.item, formatters);
   const tint = useTheme().tints[hue];
-  const textScale = Math.min(useTextScale(), MAX_CELL_TEXT_SCALE);
   const isEvent = cell.item.kind === 'event';
   const isShared = cell.laneCount > 1;
   const textColor = isDimmed ? 'textSecondary' : isEvent ? 'text' : hue;
-
-  const isLatin = /^[ -~]*$/.test(title);
-  const letterCount =
-    (columnWidth / cell.laneCount - CELL_PADDING) / (AVERAGE_LETTER_WIDTH * textScale);
-  const visibleTitle = abbreviateLongWords(
-    title,
-    Math.max(MIN_LETTER_COUNT, Math.floor(letterCount)),
-  );
 
   const eventTitles = cell.overlappingEvents.map((event) => event.title).join(', ');
   const label = [
@@ -62,7 +47,6 @@ export function ItemCell({ cell, day, layout, columnWidth, isDimmed, onPress }: 
   ];
   const visibleDetail = isShared ? null : detail;
   const titleHeight = layout.height - 2 * CELL_PADDING - (visibleDetail ? FOOTER_ROW_HEIGHT : 0);
-  const lineCount = Math.floor(titleHeight / (TEXT_VARIANTS.badge.lineHeight * textScale));
 
   return (
     <Pressable
@@ -84,17 +68,7 @@ export function ItemCell({ cell, day, layout, columnWidth, isDimmed, onPress }: 
           isDimmed && styles.dimmed,
         ]}
       />
-      <Text
-        variant="badge"
-        size={isLatin || isShared ? LATIN_FONT_SIZE : undefined}
-        weight={isLatin ? 'semibold' : 'bold'}
-        color={textColor}
-        maxScale={MAX_CELL_TEXT_SCALE}
-        numberOfLines={Math.max(1, lineCount)}
-        style={isLatin && styles.condensed}
-      >
-        {visibleTitle}
-      </Text>
+      <CellTitle title={title} color={textColor} maxHeight={titleHeight} isNarrow={isShared} />
       {visibleDetail !== null && (
         <View style={[styles.detail, isEvent && { backgroundColor: tint.fill }]}>
           <Text
@@ -133,7 +107,6 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   fill: { position: 'absolute', inset: 0, borderRadius: RADII.cell },
   outline: { borderWidth: 1.5, backgroundColor: colors.surface },
   dimmed: { opacity: 0.45 },
-  condensed: { letterSpacing: -0.3, marginLeft: -1, marginRight: -3 },
   detail: {
     alignItems: 'center',
     marginHorizontal: -1,
@@ -144,8 +117,8 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   },
   marker: {
     position: 'absolute',
-    top: -4,
-    right: -3,
+    bottom: FOOTER_ROW_HEIGHT + CELL_PADDING,
+    right: 2,
     width: 18,
     height: 18,
     alignItems: 'center',

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
+import type { ColorName } from '../../../ui/theme';
+import { TEXT_VARIANTS } from '../../../ui/tokens';
+
+const MAX_TITLE_SCALE = 1.2;
+const SMALL_FONT_SIZE = 10;
+const LATIN_TITLE_PATTERN = /^[ -~]*$/;
+
+type Props = { title: string; color: ColorName; maxHeight: number; isNarrow: boolean };
+
+export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
+  const isLatin = LATIN_TITLE_PATTERN.test(title);
+  const { fontSize, lineHeight } = TEXT_VARIANTS.badge;
+  const size = isLatin || isNarrow ? SMALL_FONT_SIZE : fontSize;
+  const textScale = Math.min(useTextScale(), MAX_TITLE_SCALE);
+  const scaledLineHeight = Math.round((size * textScale * lineHeight) / fontSize);
+  const lineCount = Math.max(1, Math.floor(maxHeight / scaledLineHeight));
+  const textProps = { variant: 'badge', size, color, maxScale: MAX_TITLE_SCALE } as const;
+
+  if (!isLatin) {
+    return (
+      <Text {...textProps} numberOfLines={lineCount}>
+        {title}
+      </Text>
+    );
+  }
+  // One Text would break a word that is wider than the cell at an arbitrary letter.
+  const words = title.match(/[^ -]*[ -]+|[^ -]+/g) ?? [];
+  return (
+    <View style={[styles.words, { maxHeight: lineCount * scaledLineHeight }]}>
+      {words.map((word, index) => (
+        <Text key={index} {...textProps} weight="semibold" numberOfLines={1} style={styles.word}>
+          {word.trimEnd()}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    marginLeft: -1,
+    marginRight: -3,
+    overflow: 'hidden',
+  },
+  word: { maxWidth: '100%', letterSpacing: -0.3 },
+});
