@@ -49,9 +49,6 @@ export const states: ScreenStates = {
     settings: { homeStopName: '追越学生宿舎前' },
   },
   'trip-detail': { route: getTripRoute('clockwise-weekday-0950', 7) },
-  'trip-canceled': {
-    route: getTripRoute('counterclockwise-weekday-1210', 23),
-    now: '2027-01-26T12:20',
-  },
+  'trip-canceled': { route: getTripRoute('counterclockwise-weekday-0940', 23) },
   'trip-not-found': { route: getTripRoute('removed', 1) },
 };

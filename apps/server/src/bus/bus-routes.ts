@@ -47,6 +47,7 @@ const ALERTS_ROUTE_SCHEMA = {
   response: { 200: BusAlertsResponseSchema, ...ERROR_RESPONSES },
 };
 
+/** Every body is compressed when it is prepared, so the routes skip the compression hook. */
 export const busRoutes: FastifyPluginAsyncTypebox<BusRoutesOptions> = async (app, options) => {
   const cache = createResponseCache(options.getNow);
 
@@ -56,24 +57,32 @@ export const busRoutes: FastifyPluginAsyncTypebox<BusRoutesOptions> = async (app
     return snapshot;
   }
 
-  app.get('/bus/schedule', { schema: SCHEDULE_ROUTE_SCHEMA }, (_request, reply) => {
-    sendPreparedResponse(reply, getSnapshot().schedule.response, SCHEDULE_MAX_AGE_SEC);
-  });
+  app.get(
+    '/bus/schedule',
+    { schema: SCHEDULE_ROUTE_SCHEMA, compress: false },
+    (_request, reply) => {
+      sendPreparedResponse(reply, getSnapshot().schedule.response, SCHEDULE_MAX_AGE_SEC);
+    },
+  );
 
-  app.get('/bus/departures', { schema: DEPARTURES_ROUTE_SCHEMA }, async (request, reply) => {
-    const { stopId } = request.query;
-    const snapshot = getSnapshot();
-    const { schedule, predictions } = snapshot;
-    if (!schedule.index.stopsById.has(stopId)) {
-      throw new HttpError(404, `stopId "${stopId}" is not in the schedule.`);
-    }
-    const response = await cache.getResponse(`departures ${stopId}`, snapshot, (now) =>
-      listDepartures(schedule.index, { stopIds: [stopId], predictions, now }),
-    );
-    return sendPreparedResponse(reply, response, REALTIME_MAX_AGE_SEC);
-  });
+  app.get(
+    '/bus/departures',
+    { schema: DEPARTURES_ROUTE_SCHEMA, compress: false },
+    async (request, reply) => {
+      const { stopId } = request.query;
+      const snapshot = getSnapshot();
+      const { schedule, predictions } = snapshot;
+      if (!schedule.index.stopsById.has(stopId)) {
+        throw new HttpError(404, `stopId "${stopId}" is not in the schedule.`);
+      }
+      const response = await cache.getResponse(`departures ${stopId}`, snapshot, (now) =>
+        listDepartures(schedule.index, { stopIds: [stopId], predictions, now }),
+      );
+      return sendPreparedResponse(reply, response, REALTIME_MAX_AGE_SEC);
+    },
+  );
 
-  app.get('/bus/trip', { schema: TRIP_ROUTE_SCHEMA }, async (request, reply) => {
+  app.get('/bus/trip', { schema: TRIP_ROUTE_SCHEMA, compress: false }, async (request, reply) => {
     const { tripId, serviceDate } = request.query;
     const snapshot = getSnapshot();
     const { schedule, predictions } = snapshot;
@@ -85,15 +94,19 @@ export const busRoutes: FastifyPluginAsyncTypebox<BusRoutesOptions> = async (app
     return sendPreparedResponse(reply, response, REALTIME_MAX_AGE_SEC);
   });
 
-  app.get('/bus/alerts', { schema: ALERTS_ROUTE_SCHEMA }, async (_request, reply) => {
-    const snapshot = getSnapshot();
-    const { index } = snapshot.schedule;
-    const response = await cache.getResponse('alerts', snapshot, (now) => ({
-      items: index.schedule.feeds.flatMap((feed) => {
-        const message = snapshot.alertMessages.get(feed.id);
-        return message ? listActiveAlerts(index, feed, message, now) : [];
-      }),
-    }));
-    return sendPreparedResponse(reply, response, REALTIME_MAX_AGE_SEC);
-  });
+  app.get(
+    '/bus/alerts',
+    { schema: ALERTS_ROUTE_SCHEMA, compress: false },
+    async (_request, reply) => {
+      const snapshot = getSnapshot();
+      const { index } = snapshot.schedule;
+      const response = await cache.getResponse('alerts', snapshot, (now) => ({
+        items: index.schedule.feeds.flatMap((feed) => {
+          const message = snapshot.alertMessages.get(feed.id);
+          return message ? listActiveAlerts(index, feed, message, now) : [];
+        }),
+      }));
+      return sendPreparedResponse(reply, response, REALTIME_MAX_AGE_SEC);
+    },
+  );
 };

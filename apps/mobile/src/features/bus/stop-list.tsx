@@ -38,8 +38,11 @@ export function StopList({ schedule, query, isPickingHome, onSelect }: StopListP
   const routes = [...new Set(index.patterns.map((pattern) => pattern.route))];
   const [routeId, setRouteId] = useState(routes[0]?.id ?? '');
 
+  // The section keeps its rows while the screen is open, so that a star never moves the list.
+  const [initialFavoriteNames] = useState(favoriteStopNames);
+
   const isSearching = query !== '';
-  const favorites = listNamedStops(stopGroups, favoriteStopNames);
+  const favorites = listNamedStops(stopGroups, initialFavoriteNames);
   const stops = isSearching
     ? searchStops(stopGroups, query)
     : listRouteStops(index, stopGroups, routeId);

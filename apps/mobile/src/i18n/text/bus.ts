@@ -53,7 +53,7 @@ export const busText = defineText({
       homeTitle: 'Home stop',
       search: 'Search stops',
       placeholder: 'Stop name',
-      homeHint: 'The stop where your trip to class starts',
+      homeHint: 'Where you board for class',
       homeUnset: 'Not set',
       clearHome: 'Remove home stop',
       favorites: 'Favorites',
