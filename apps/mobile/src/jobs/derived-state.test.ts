@@ -7,7 +7,7 @@ import {
   buildSchedule,
 } from '@campus/domain/test/builders';
 import { HOUR_MS, toInstant } from '@campus/domain/time';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHeadlessServices } from '../../test/headless-services';
 import { seedContext } from '../../test/seed';

@@ -8,6 +8,22 @@ import { TEXT_VARIANTS } from '../../../ui/tokens';
 const MAX_TITLE_SCALE = 1.2;
 const SMALL_FONT_SIZE = 10;
 const LATIN_TITLE_PATTERN = /^[ -~]*$/;
+const MAX_LINE_LENGTH = 10;
+
+/** Breaks after spaces and hyphens. The last line takes all remaining words. */
+function splitLines(title: string, lineCount: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  for (const word of title.match(/[^ -]*[ -]+|[^ -]+/g) ?? []) {
+    const isLineFull = line !== '' && (line + word).trimEnd().length > MAX_LINE_LENGTH;
+    if (isLineFull && lines.length < lineCount - 1) {
+      lines.push(line.trimEnd());
+      line = '';
+    }
+    line += word;
+  }
+  return [...lines, line];
+}
 
 type Props = { title: string; color: ColorName; maxHeight: number; isNarrow: boolean };
 
@@ -28,12 +44,11 @@ export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
     );
   }
   // One Text would break a word that is wider than the cell at an arbitrary letter.
-  const words = title.match(/[^ -]*[ -]+|[^ -]+/g) ?? [];
   return (
-    <View style={[styles.words, { maxHeight: lineCount * scaledLineHeight }]}>
-      {words.map((word, index) => (
-        <Text key={index} {...textProps} weight="semibold" numberOfLines={1} style={styles.word}>
-          {word.trimEnd()}
+    <View style={styles.lines}>
+      {splitLines(title, lineCount).map((line, index) => (
+        <Text key={index} {...textProps} weight="semibold" numberOfLines={1} style={styles.line}>
+          {line}
         </Text>
       ))}
     </View>
@@ -41,13 +56,6 @@ export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
 }
 
 const styles = StyleSheet.create({
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 2,
-    marginLeft: -1,
-    marginRight: -3,
-    overflow: 'hidden',
-  },
-  word: { maxWidth: '100%', letterSpacing: -0.3 },
+  lines: { marginLeft: -1, marginRight: -3 },
+  line: { letterSpacing: -0.3 },
 });

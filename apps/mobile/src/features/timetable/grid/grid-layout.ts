@@ -9,7 +9,7 @@ export const CELL_GAP = 3;
 const SATURDAY = 6;
 const LAST_DAYTIME_PERIOD = 6;
 const UNUSED_WEIGHT: number = 0.58;
-const MIN_ROW_HEIGHT = 50;
+const MIN_ROW_HEIGHT = 56;
 
 export type RowLayout = { top: number; height: number };
 

@@ -109,8 +109,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   dimmed: { opacity: 0.45 },
   detail: {
     alignItems: 'center',
-    marginHorizontal: -1,
-    paddingHorizontal: 2,
+    marginHorizontal: -2,
     paddingVertical: 1,
     borderRadius: 7,
     backgroundColor: `${colors.surface}${colorScheme === 'dark' ? '80' : 'B3'}`,
