@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import type { IconComponent } from './icon';
 import { ListRow } from './list-row';
@@ -20,10 +20,13 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          // The native Switch does not translate aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
+          style={styles.switch}
           thumbColor={colors.white}
           trackColor={{ false: colors.controlBorder, true: colors.accent }}
         />
@@ -31,3 +34,5 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

@@ -4,6 +4,7 @@ import { HOUR_MS, toInstant } from '@campus/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { buildLmsItem, seedLinkedContext } from '../../../test/lms-seed';
 import { renderApp, waitForDerivedState } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { saveAssignment } from '../../data/assignments/assignments';
@@ -66,6 +67,42 @@ describe('the list', () => {
     await user.press(await screen.findByRole('button', { name: 'Open Settings' }));
 
     expect(services.device.systemSettingsOpenCount).toBe(1);
+  });
+});
+
+describe('manaba', () => {
+  async function createLinkedServices() {
+    const services = createTestServices();
+    await seedLinkedContext(services, [buildLmsItem()]);
+    return services;
+  }
+
+  it('syncs from the button below the list', async () => {
+    const { services, user } = await renderDeadlines([], await createLinkedServices());
+    const syncButton = await screen.findByRole('button', { name: 'Sync now', busy: false });
+    services.lms.setItems([buildLmsItem({ title: 'Report 6' })]);
+
+    await user.press(syncButton);
+
+    expect(await screen.findByText('Report 6')).toBeVisible();
+  });
+
+  it('shows a banner when the list cannot be read', async () => {
+    const services = await createLinkedServices();
+    services.lms.setResult({ kind: 'list_not_found' });
+
+    await renderDeadlines([], services);
+
+    expect(await screen.findByText('Couldn’t sync with manaba')).toBeVisible();
+  });
+
+  it('offers no deletion of a synced assignment while linked', async () => {
+    const { user } = await renderDeadlines([], await createLinkedServices());
+
+    await user.press(screen.getByText('Report 5'));
+
+    await screen.findByRole('button', { name: 'Open in manaba' });
+    expect(screen.queryByRole('button', { name: 'Delete assignment' })).toBeNull();
   });
 });
 
