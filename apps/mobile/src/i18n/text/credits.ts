@@ -1,3 +1,43 @@
 import { defineText } from '../define-text';
 
-export const creditsText = defineText({ en: {}, ja: {} });
+export const creditsText = defineText({
+  en: {
+    title: 'Credits',
+    unit: 'credits',
+    courseCount_one: '{{count}} course',
+    courseCount_other: '{{count}} courses',
+    unknownCount_one: 'Not counted: {{count}} course with unknown credits',
+    unknownCount_other: 'Not counted: {{count}} courses with unknown credits',
+    unknown: 'Not set',
+    byTerm: 'By term',
+    byTermFootnote:
+      'A course that spans several terms shows in each of them, and counts once in the year.',
+    break: 'Break',
+    byYear: 'By year',
+    allYears: 'Total: {{credits}}',
+    termCourses: 'Courses in {{term}}',
+    yearCourses: 'All courses',
+    noCourses: 'No courses',
+    emptyTitle: 'No credits yet',
+    emptyHint: 'Add courses to your timetable to see your credits by term and year.',
+    findCourses: 'Find courses',
+  },
+  ja: {
+    title: '単位',
+    unit: '単位',
+    courseCount_other: '{{count}}科目',
+    unknownCount_other: '単位数未定の{{count}}科目は含みません',
+    unknown: '未定',
+    byTerm: '学期別',
+    byTermFootnote: '学期をまたぐ授業は各学期に表示し、\n年度の合計では1回だけ数えます。',
+    break: '休み',
+    byYear: '年度別',
+    allYears: '合計 {{credits}}',
+    termCourses: '{{term}}の授業',
+    yearCourses: 'すべての授業',
+    noCourses: '授業はありません',
+    emptyTitle: 'まだ単位がありません',
+    emptyHint: '時間割に授業を追加すると、\n学期と年度ごとに集計します。',
+    findCourses: '授業を探す',
+  },
+});

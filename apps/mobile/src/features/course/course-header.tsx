@@ -1,0 +1,87 @@
+import type { Course, CourseSchedule } from '@campus/domain/courses/course';
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../i18n/i18n-provider';
+import { Text } from '../../ui/text';
+import { createThemedStyles, getTintTextColor, useTheme, type Tint } from '../../ui/theme';
+import { RADII, SPACING } from '../../ui/tokens';
+
+const LONG_TITLE_LENGTH = 22;
+const LONG_TITLE_FONT_SIZE = 22;
+
+export function CourseBackdrop({ tint }: { tint: Tint }) {
+  const { colors, tints } = useTheme();
+  const styles = useStyles();
+  return <LinearGradient colors={[tints[tint].fill, colors.background]} style={styles.backdrop} />;
+}
+
+type CourseHeaderProps = {
+  course: Course;
+  schedules: CourseSchedule[];
+  tint: Tint;
+  isManual?: boolean;
+};
+
+export function CourseHeader({ course, schedules, tint, isManual = false }: CourseHeaderProps) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const { t, joinParts, formatCourseTitle, formatCredits } = formatters;
+  const color = getTintTextColor(tint);
+  const title = formatCourseTitle(course);
+  const otherTitle = [course.title, course.titleEn].find((text) => text && text !== title);
+
+  function listLabels({ terms, slots, nonWeeklyLabels }: CourseSchedule): string[] {
+    return [
+      formatters.formatTerms(terms),
+      ...formatters.listSlotLabels(slots),
+      ...nonWeeklyLabels.map(formatters.formatNonWeeklyLabel),
+    ].filter(Boolean);
+  }
+  // Of several schedules, each is one label, so that a slot stays beside its terms.
+  const labels =
+    schedules.length > 1 ? schedules.map(formatters.formatSchedule) : schedules.flatMap(listLabels);
+
+  return (
+    <View style={styles.header}>
+      <Text variant="secondary" weight="bold" color={color} selectable>
+        {joinParts([isManual ? t('course.manual') : course.code, formatCredits(course.credits)])}
+      </Text>
+      <Text
+        role="heading"
+        variant="screenTitle"
+        size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_FONT_SIZE : undefined}
+        color={color}
+      >
+        {title}
+      </Text>
+      {otherTitle && (
+        <Text variant="secondary" color="textSecondary">
+          {otherTitle}
+        </Text>
+      )}
+      <View style={styles.labels}>
+        {[...new Set(labels.length > 0 ? labels : [t('format.noSchedule')])].map((label) => (
+          <View key={label} style={styles.label}>
+            <Text variant="secondary" weight="bold" color={color}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { height: 300 },
+  header: { gap: 2, paddingHorizontal: SPACING.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
+  label: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.banner,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppMutation } from '../../data/app-context-hooks';
+import {
+  updateRegistration,
+  type RegistrationUpdate,
+} from '../../data/registrations/registration-mutations';
+
+type TextDraft = {
+  isOpen: boolean;
+  text: string;
+  error: string | undefined;
+  setText: (text: string) => void;
+  openDraft: () => void;
+  saveDraft: (onSaved?: () => void) => void;
+  dismissDraft: () => void;
+};
+
+/** The state of a sheet that edits one text field. Dismissing saves, so no typed text is lost. */
+export function useTextDraft(
+  storedText: string,
+  createUpdate: (text: string) => RegistrationUpdate,
+): TextDraft {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [text, setText] = useState(storedText);
+  const { mutate, isError } = useAppMutation(updateRegistration);
+
+  function openDraft() {
+    // After a failed save, the draft is the only copy of the typed text.
+    if (!isError) setText(storedText);
+    setIsOpen(true);
+  }
+
+  function saveDraft(onSaved?: () => void) {
+    mutate(createUpdate(text.trim()), {
+      onSuccess: () => {
+        setIsOpen(false);
+        onSaved?.();
+      },
+    });
+  }
+
+  function dismissDraft() {
+    if (isError || text === storedText) setIsOpen(false);
+    else saveDraft();
+  }
+
+  const error = isError ? t('common.saveFailed') : undefined;
+  return { isOpen, text, error, setText, openDraft, saveDraft, dismissDraft };
+}

@@ -1,0 +1,40 @@
+import type { Term } from '../calendar/term.ts';
+import { getSchedules, type Registration } from './registration.ts';
+
+export type CreditTotal = {
+  registrations: Registration[];
+  credits: number;
+  /** Counts the courses whose credits are unknown. They add nothing to `credits`. */
+  unknownCourseCount: number;
+};
+
+export function sumCredits(registrations: Registration[]): CreditTotal {
+  return {
+    registrations,
+    credits: registrations.reduce((sum, { course }) => sum + (course.credits ?? 0), 0),
+    unknownCourseCount: registrations.filter(({ course }) => course.credits === null).length,
+  };
+}
+
+/** Each course counts once, however many terms it spans. */
+export function sumYearCredits(
+  registrations: readonly Registration[],
+  academicYear: number,
+): CreditTotal {
+  return sumCredits(registrations.filter(({ course }) => course.academicYear === academicYear));
+}
+
+/** A multi-term course counts in full in each of its terms. */
+export function sumTermCredits(yearTotal: CreditTotal, term: Term): CreditTotal {
+  return sumCredits(
+    yearTotal.registrations.filter((registration) =>
+      getSchedules(registration).some(({ terms }) => terms.includes(term)),
+    ),
+  );
+}
+
+/** Lists the years that have a registration, oldest first. */
+export function listRegisteredYears(registrations: readonly Registration[]): number[] {
+  const years = new Set(registrations.map(({ course }) => course.academicYear));
+  return [...years].sort((left, right) => left - right);
+}
