@@ -16,7 +16,7 @@ export const states: ScreenStates = {
   filters: {
     ...SEARCH,
     route: '/course-search?day=3&period=3',
-    steps: ({ tap }) => tap('曜日・時限', 'Day and period'),
+    steps: ({ tap }) => tap('曜日・時限', 'Day/period'),
   },
   'term-filter': { ...SEARCH, steps: ({ tap }) => tap('学期: 秋C', 'Term: Fall C') },
   'free-slots': { ...SEARCH, steps: ({ tap }) => tap('空きコマのみ', 'Free slots only') },
