@@ -20,7 +20,7 @@ export const states: ScreenStates = {
   },
   'restaurant-card': {
     ...LOCATED,
-    steps: ({ tap }) => tap('地図のピン：サンプル麺房', 'Map pin: Sample Noodle House'),
+    steps: ({ tap }) => tap('地図のピン：サンプルカフェ', 'Map pin: Sample Cafe'),
   },
   'weekly-hours': {
     ...FOOD,

@@ -1,5 +1,6 @@
 import { CAMPUS_CENTER } from '@campus/domain/campus';
 import type { Restaurant } from '@campus/domain/restaurants/restaurant';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -8,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapStatus } from '../../data/map/use-map-status';
 import type { MapCamera } from '../../platform/map/map-view';
 import { useTextScale } from '../../ui/text-scale';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { FilterBar } from './filter-bar';
 import { ListSheet } from './list-sheet';
@@ -26,6 +27,7 @@ const FILTER_BAR_HEIGHT_PER_TEXT_SCALE = 12;
 
 export function FoodScreen() {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const search = useRestaurantSearch();
   const mapStatus = useMapStatus();
   const [camera, setCamera] = useState(INITIAL_CAMERA);
@@ -64,6 +66,11 @@ export function FoodScreen() {
             onSelect={selectRestaurant}
             onMoveCamera={setCamera}
             onLoadError={mapStatus.reportFailure}
+          />
+          {/* Keeps the status bar legible over the map's labels. */}
+          <LinearGradient
+            colors={[`${background}E6`, `${background}00`]}
+            style={[styles.statusBarScrim, { height: topInset }]}
           />
           <MapControls
             sheetTop={sheetTop}
@@ -108,5 +115,6 @@ export function FoodScreen() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   filterBar: { position: 'absolute', left: 0, right: 0, paddingHorizontal: SCREEN_MARGIN },
 }));

@@ -1,8 +1,10 @@
 import type { Restaurant } from '@campus/domain/restaurants/restaurant';
 import { EMPTY_FILTERS } from '@campus/domain/restaurants/restaurant-listings';
-import { useState } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { MapStatus } from '../../data/map/use-map-status';
 import { ListHeader } from './list-header';
@@ -13,7 +15,8 @@ import { StatusBanner } from './status-banner';
 import type { RestaurantSearch } from './use-restaurant-search';
 
 const COLLAPSED_HEIGHT = 60;
-const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
 
 type ListSheetProps = {
   search: RestaurantSearch;
@@ -34,25 +37,40 @@ export function ListSheet({
   onSelect,
   ...sheetProps
 }: ListSheetProps) {
-  const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
-  const isExpanded = snapIndex === SNAP_INDEXES.expanded;
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(RESTING_INDEX);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  // The sheet omits `onChange` when a drag ends exactly on a snap point, as one to the top does.
+  useAnimatedReaction(
+    () => Math.round(animatedIndex.get()),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setIsExpanded, index === EXPANDED_INDEX);
+    },
+  );
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (!isCovered || !sheet) return;
+    const previousIndex = Math.round(animatedIndex.get());
+    sheet.collapse();
+    return () => sheet.snapToIndex(previousIndex);
+  }, [isCovered, animatedIndex]);
+
   const toggle = {
     isExpanded,
-    onPress: () => setSnapIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded),
+    onPress: () => sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX),
   };
-
   const snapProps = mapStatus.hasFailed
     ? { snapPoints: ['100%'], index: 0 }
-    : {
-        snapPoints: [COLLAPSED_HEIGHT, restingHeight, '100%'],
-        index: isCovered ? SNAP_INDEXES.collapsed : snapIndex,
-        onChange: isCovered ? undefined : setSnapIndex,
-      };
+    : { snapPoints: [COLLAPSED_HEIGHT, restingHeight, '100%'], index: RESTING_INDEX };
 
   return (
     <MapSheet
       key={String(mapStatus.hasFailed)}
+      ref={sheetRef}
       animateOnMount={false}
+      animatedIndex={animatedIndex}
       {...sheetProps}
       {...snapProps}
     >

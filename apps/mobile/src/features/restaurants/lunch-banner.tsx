@@ -48,10 +48,7 @@ export function LunchBanner({ lunchBreak }: { lunchBreak: LunchBreakResult }) {
               ? t('restaurants.lunch.unknownRoom', { course, room })
               : t('restaurants.lunch.noRoom', { course })
           }
-          action={{
-            label: t('restaurants.lunch.setRoom'),
-            onPress: () => router.push(getCoursePath(registration.courseId)),
-          }}
+          onPress={() => router.push(getCoursePath(registration.courseId))}
         />
       );
     }

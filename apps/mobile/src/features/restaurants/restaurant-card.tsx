@@ -63,7 +63,7 @@ export function RestaurantCard({ listing, onClose }: RestaurantCardProps) {
       </View>
       <View style={styles.summary}>
         <View style={styles.status}>
-          <Text variant="headerTitle" color={STATUS_COLORS[status.kind]}>
+          <Text variant="headerTitle" color={STATUS_COLORS[status.kind]} style={styles.statusText}>
             {formatStatus(formatters, status, now)}
           </Text>
           {mealMinutes !== null && (
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   titles: { flex: 1, gap: 1 },
   summary: { gap: 2, paddingHorizontal: SPACING.xs },
+  statusText: { flexShrink: 1 },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

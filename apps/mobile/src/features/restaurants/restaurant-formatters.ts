@@ -13,7 +13,6 @@ import type { Formatters } from '../../i18n/formatters';
 import type { ColorName } from '../../ui/theme';
 
 const MIDNIGHT = '00:00';
-const NO_BREAK_SPACE = '\u00A0';
 
 export const STATUS_COLORS: Record<OpeningStatus['kind'], ColorName> = {
   open: 'success',
@@ -29,8 +28,7 @@ export function formatPriceBand(priceBand: number): string {
 
 /** `Ramen · ¥`. */
 export function formatCategory({ t }: Formatters, { cuisine, priceBand }: Restaurant): string {
-  const separator = t('format.separator').replaceAll(' ', NO_BREAK_SPACE);
-  return t(`restaurants.cuisine.${cuisine}`) + separator + formatPriceBand(priceBand);
+  return t(`restaurants.cuisine.${cuisine}`) + t('format.separator') + formatPriceBand(priceBand);
 }
 
 function formatUpcomingTime(formatters: Formatters, instant: Instant, now: Instant): string {

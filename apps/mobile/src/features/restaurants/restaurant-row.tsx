@@ -13,6 +13,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/text-scale';
+import { SPACING } from '../../ui/tokens';
 import { CUISINE_STYLES } from './cuisine-styles';
 import { formatCategory, formatStatus, STATUS_COLORS } from './restaurant-formatters';
 
@@ -57,16 +58,20 @@ export function RestaurantRow({ listing, onPress }: RestaurantRowProps) {
       }
       onPress={() => onPress(restaurant)}
     >
-      <Text variant="secondary" color="textSecondary">
-        <Text variant="secondary" weight="bold" color={highlightColor}>
+      <View style={styles.details}>
+        <Text variant="secondary" weight="bold" color={highlightColor} style={styles.detail}>
           {highlight}
         </Text>
-        {t('format.separator') + category}
-      </Text>
+        <Text variant="secondary" color="textSecondary" style={styles.detail}>
+          {category}
+        </Text>
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  detail: { flexShrink: 1 },
   travel: { alignItems: 'center', gap: 2 },
 });

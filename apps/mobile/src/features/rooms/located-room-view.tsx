@@ -38,15 +38,15 @@ export function LocatedRoomView({ room }: { room: LocatedRoom }) {
         <ListGroup>
           <View style={styles.summary}>
             <View style={styles.titles}>
-              <Text role="heading" variant="screenTitle">
+              <Text role="heading" variant="screenTitle" style={styles.name}>
                 {name}
               </Text>
-              <Text color="textSecondary">
-                {selectText(language, building.name, building.nameEn)}
+              <Text variant="countdown" color="accent">
+                {t('rooms.floor', { floor })}
               </Text>
             </View>
-            <Text variant="countdown" color="accent">
-              {t('rooms.floor', { floor })}
+            <Text color="textSecondary">
+              {selectText(language, building.name, building.nameEn)}
             </Text>
           </View>
           {stop && (
@@ -73,12 +73,7 @@ export function LocatedRoomView({ room }: { room: LocatedRoom }) {
 
 const styles = StyleSheet.create({
   details: { flexGrow: 0 },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    padding: SPACING.lg,
-  },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  summary: { padding: SPACING.lg },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.md },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -71,7 +71,6 @@ export const restaurantsText = defineText({
       ended: 'There’s no time left in today’s lunch break.',
       noRoom: '{{course}} has no room yet.',
       unknownRoom: 'The room of {{course}} ({{room}}) isn’t on the map.',
-      setRoom: 'Set room',
     },
     location: {
       locate: 'Show my location',
@@ -158,7 +157,6 @@ export const restaurantsText = defineText({
       ended: '今日の昼休みは、もう食べに行く時間がありません。',
       noRoom: '「{{course}}」の教室が未設定です。',
       unknownRoom: '「{{course}}」の教室（{{room}}）の場所がわかりません。',
-      setRoom: '教室を設定',
     },
     location: {
       locate: '現在地を表示',
