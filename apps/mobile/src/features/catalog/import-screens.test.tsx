@@ -33,8 +33,8 @@ async function openImport(path: string) {
   return { user, context, pressButton, chooseFile };
 }
 
-function waitForRegisteredCodes(context: AppContext, expected: string[]): Promise<void> {
-  return waitFor(async () => {
+async function waitForRegisteredCodes(context: AppContext, expected: string[]): Promise<void> {
+  await waitFor(async () => {
     const registrations = await listRegistrations(context.personalDatabase);
     expect(registrations.map(({ course }) => course.code).sort()).toEqual(expected);
   });

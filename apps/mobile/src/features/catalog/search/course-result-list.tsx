@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CourseSearchResults } from '../../../data/catalog/catalog-queries';
 import type { Catalog } from '../../../data/catalog/catalog-repository';
 import { useFormatters } from '../../../i18n/i18n-provider';
+import { useAddCourse } from '../../../shared/use-add-course';
 import { Button } from '../../../ui/button';
 import { ListGroupItem } from '../../../ui/list-group';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
@@ -16,7 +17,6 @@ import { CatalogStatus } from './catalog-status';
 import { CourseResultRow } from './course-result-row';
 import { SearchQueryContext } from './course-result-text';
 import { CreateCourseButton } from './create-course-button';
-import { useAddCourse } from './use-add-course';
 import { useStableCourses } from './use-stable-courses';
 
 type CourseResultListProps = {

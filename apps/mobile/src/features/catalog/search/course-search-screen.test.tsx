@@ -47,8 +47,8 @@ function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
-function waitForRegisteredCodes(context: AppContext, expected: string[]): Promise<void> {
-  return waitFor(async () => {
+async function waitForRegisteredCodes(context: AppContext, expected: string[]): Promise<void> {
+  await waitFor(async () => {
     const registrations = await listRegistrations(context.personalDatabase);
     expect(registrations.map(({ course }) => course.code)).toEqual(expected);
   });
