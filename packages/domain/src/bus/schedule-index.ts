@@ -24,7 +24,7 @@ export type ScheduleIndex = {
   patternStopsByStopId: Map<string, PatternStop[]>;
 };
 
-export class ScheduleReferenceError extends Error {
+class ScheduleReferenceError extends Error {
   override name = 'ScheduleReferenceError';
 }
 

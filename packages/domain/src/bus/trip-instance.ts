@@ -25,7 +25,7 @@ export function getTripKey({ tripId, serviceDate }: TripReference): string {
   return `${serviceDate} ${tripId}`;
 }
 
-export function isServiceActive(service: BusService, date: LocalDate): boolean {
+function isServiceActive(service: BusService, date: LocalDate): boolean {
   if (service.addedDates.includes(date)) return true;
   if (service.weeklyRule === null || service.removedDates.includes(date)) return false;
   const { weeklyRule } = service;

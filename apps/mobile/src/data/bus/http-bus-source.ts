@@ -16,12 +16,17 @@ import type { BusSource } from './bus-source';
 const REALTIME_TIMEOUT_MS = 8000;
 const CHECK_BATCH_SIZE = 10;
 
-const ScheduleEnvelopeSchema = Type.Record(
-  Type.KeyOf(BusScheduleSchema),
-  Type.Array(Type.Unknown()),
-);
+const UncheckedItemsSchema = Type.Array(Type.Unknown());
+const ScheduleEnvelopeSchema = Type.Object({
+  feeds: UncheckedItemsSchema,
+  routes: UncheckedItemsSchema,
+  stops: UncheckedItemsSchema,
+  services: UncheckedItemsSchema,
+  patterns: UncheckedItemsSchema,
+  trips: UncheckedItemsSchema,
+});
 
-/** Checking a city's schedule in one task would block the interface, so items are checked in batches. */
+/** Checks the items in batches, because one task for a city's schedule blocks the interface. */
 async function fetchSchedule(apiClient: ApiClient): Promise<ApiResult<BusSchedule>> {
   const result = await apiClient.getJson({ path: '/bus/schedule', schema: ScheduleEnvelopeSchema });
   if (result.kind !== 'ok') return result;

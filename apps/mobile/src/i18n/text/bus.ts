@@ -145,7 +145,7 @@ export const busText = defineText({
       departed: '発車済み',
       stops: '停車するバス停',
       showEarlier_other: '手前の{{count}}停留所を表示',
-      yourStop: 'ここから乗車',
+      yourStop: 'このバス停',
       stopsAway_other: 'あと約{{count}}停留所',
     },
   },

@@ -3,7 +3,7 @@ import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { GtfsError } from './gtfs-error.ts';
 import { TABLE_NAMES, type GtfsFiles, type TableName } from './gtfs-table.ts';
 
-export const MAX_ARCHIVE_BYTES = 50_000_000;
+const MAX_ARCHIVE_BYTES = 50_000_000;
 const MAX_EXTRACTED_BYTES = 50_000_000;
 
 /** Accepts a member inside a directory, and the `.csv` extension that some publishers use. */
