@@ -22,6 +22,8 @@ type EditorScreenProps<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   saveMutation: UseMutationResult<void, Error, Values>;
   savedMessage: string;
+  /** Runs after validation. Resolving to false keeps the editor open without saving. */
+  confirmSave?: (values: Values) => Promise<boolean>;
   deletion?: Deletion;
   children: ReactNode;
 };
@@ -32,6 +34,7 @@ export function EditorScreen<Values extends FieldValues>({
   form,
   saveMutation,
   savedMessage,
+  confirmSave,
   deletion,
   children,
 }: EditorScreenProps<Values>) {
@@ -47,9 +50,13 @@ export function EditorScreen<Values extends FieldValues>({
     showToast({ message });
   }
 
-  function saveValues(values: Values) {
+  async function saveValues(values: Values) {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
+    if (confirmSave && !(await confirmSave(values))) {
+      isSavingRef.current = false;
+      return;
+    }
     saveMutation.mutate(values, {
       onSuccess: () => closeWithToast(savedMessage),
       onError: () => {

@@ -17,6 +17,8 @@ import {
 import { useToday } from '../../data/device-hooks';
 import { useLmsLinkQuery } from '../../data/lms/lms-link-queries';
 import { requestNotificationPermission } from '../../data/notifications/notification-permission';
+import { PermissionBanner } from '../../shared/permission-banner';
+import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { Button } from '../../ui/button';
 import { EditorScreen } from '../../ui/editor-screen';
 import { FormTextField } from '../../ui/form-text-field';
@@ -31,10 +33,8 @@ import {
 } from './assignment-form';
 import { CourseField } from './course-field';
 import { DeadlineFields } from './deadline-fields';
-import { PermissionBanner } from './permission-banner';
 import { SyncedAssignmentCard } from './synced-assignment-card';
 import { useCourseLookup } from './use-course-lookup';
-import { useSetDoneMutation } from './use-set-done-mutation';
 
 export function AssignmentEditor({
   assignment,

@@ -10,15 +10,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAssignmentsQuery } from '../../data/assignments/assignment-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
+import { AssignmentSummary } from '../../shared/assignment-summary';
+import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { EmptyState } from '../../ui/empty-state';
 import { ListGroupItem } from '../../ui/list-group';
 import { QueryState } from '../../ui/query-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
-import { AssignmentSummary } from './assignment-summary';
 import { useCourseLookup } from './use-course-lookup';
-import { useSetDoneMutation } from './use-set-done-mutation';
 
 export function CompletedAssignmentsScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PermissionBanner } from '../../shared/permission-banner';
 import { SPACING } from '../../ui/tokens';
-import { PermissionBanner } from './permission-banner';
 import { SyncBanner } from './sync-banner';
 import type { DeadlineSync } from './use-deadline-sync';
 

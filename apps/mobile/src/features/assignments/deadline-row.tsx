@@ -7,15 +7,15 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { AssignmentSummary } from '../../shared/assignment-summary';
+import { DeadlineStatus } from '../../shared/deadline-status';
+import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/text-scale';
 import { createThemedStyles } from '../../ui/theme';
-import { AssignmentSummary } from './assignment-summary';
-import { DeadlineStatus } from './deadline-status';
 import type { CourseLabel } from './use-course-lookup';
 import { useRowDismissal } from './use-row-dismissal';
-import { useSetDoneMutation } from './use-set-done-mutation';
 
 export function DeadlineRow({
   assignment,

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/app-context-hooks';
 import { useNow } from '../../data/device-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
+import { describeDeadline } from '../../shared/deadline-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { HueBar } from '../../ui/hue-bar';
 import { Text } from '../../ui/text';
 import type { Tint } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { describeDeadline } from './deadline-text';
 
 /** The fields that manaba controls, which the student cannot edit. */
 export function SyncedAssignmentCard({ assignment, tint }: { assignment: Assignment; tint: Tint }) {

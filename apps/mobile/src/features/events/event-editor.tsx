@@ -5,17 +5,14 @@ import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAppMutation, useServices } from '../../data/app-context-hooks';
+import { useAppMutation } from '../../data/app-context-hooks';
 import { deleteEvent, saveEvent } from '../../data/events/events';
-import {
-  requestNotificationPermission,
-  useNotificationPermission,
-} from '../../data/notifications/notification-permission';
+import { requestNotificationPermission } from '../../data/notifications/notification-permission';
+import { PermissionBanner } from '../../shared/permission-banner';
 import { EditorScreen } from '../../ui/editor-screen';
 import { FormTextField } from '../../ui/form-text-field';
 import { HueBar } from '../../ui/hue-bar';
 import { ListGroup } from '../../ui/list-group';
-import { NotificationsOffBanner } from '../../ui/notifications-off-banner';
 import { ReminderOffsetPicker } from '../../ui/reminder-offset-picker';
 import {
   createEventSchema,
@@ -35,8 +32,6 @@ const TITLE_KEYS = {
 
 export function EventEditor({ draft, isNew }: { draft: EventDraft; isNew: boolean }) {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const isNotificationDenied = useNotificationPermission()?.status === 'denied';
   const form = useForm<EventFormValues>({
     defaultValues: draft.values,
     resolver: yupResolver(createEventSchema(t)),
@@ -100,9 +95,7 @@ export function EventEditor({ draft, isNew }: { draft: EventDraft; isNew: boolea
         <HueField hue={hue.value} onChange={hue.onChange} />
       </ListGroup>
       <ReminderOffsetPicker value={offsets.value} onChange={offsets.onChange} />
-      {isNotificationDenied && offsets.value.length > 0 && (
-        <NotificationsOffBanner onOpenSettings={() => void device.openSystemSettings()} />
-      )}
+      {offsets.value.length > 0 && <PermissionBanner />}
     </EditorScreen>
   );
 }
