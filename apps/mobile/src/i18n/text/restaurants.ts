@@ -153,7 +153,7 @@ export const restaurantsText = defineText({
       route: '{{origin}} → {{destination}}・食べる時間が{{minutes}}分以上',
       mealMinutes: '食べる時間 {{minutes}}分',
       unavailable: '昼休みでは絞り込めません',
-      noClasses: '今日は、昼休みの前後両方には授業がありません。',
+      noClasses: '午前と午後の両方に授業がある日に使えます。',
       ended: '今日の昼休みは、もう食べに行く時間がありません。',
       noRoom: '「{{course}}」の教室が未設定です。',
       unknownRoom: '「{{course}}」の教室（{{room}}）の場所がわかりません。',

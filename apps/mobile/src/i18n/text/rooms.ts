@@ -23,6 +23,6 @@ export const roomsText = defineText({
     unknownHint: '「3A204」のように、建物と番号でできた教室名なら地図で見られます。',
     noRoom: '教室が設定されていません',
     downloadFailed: '建物の情報を読み込めませんでした',
-    downloadHint: '一度読み込めば、オフラインでも調べられます。',
+    downloadHint: '一度読み込めば、オフラインでも使えます。',
   },
 });
