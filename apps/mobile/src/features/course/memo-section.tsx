@@ -13,7 +13,10 @@ import { useTextDraft } from './use-text-draft';
 
 export function MemoSection({ registration: { courseId, memo } }: { registration: Registration }) {
   const { t } = useTranslation();
-  const draft = useTextDraft(memo, (text) => ({ courseId, changes: { memo: text } }));
+  const draft = useTextDraft(memo, MAX_MEMO_LENGTH, (text) => ({
+    courseId,
+    changes: { memo: text },
+  }));
 
   return (
     <Section title={t('common.memo')}>
@@ -42,7 +45,6 @@ export function MemoSection({ registration: { courseId, memo } }: { registration
             placeholder={t('course.memo.placeholder')}
             value={draft.text}
             error={draft.error}
-            maxLength={MAX_MEMO_LENGTH}
             autoFocus
             multiline
             onChangeText={draft.setText}

@@ -17,7 +17,7 @@ export function RoomRow({ registration }: { registration: Registration }) {
   const room = getRoom(registration);
   const fallbackRoom = getRoom({ ...registration, typedRoom: null });
   const isImportable = registration.catalogStatus !== 'manual';
-  const draft = useTextDraft(room ?? '', (text) => ({
+  const draft = useTextDraft(room ?? '', MAX_TITLE_LENGTH, (text) => ({
     courseId: registration.courseId,
     changes: { typedRoom: text === '' || text === fallbackRoom ? null : text },
   }));
@@ -49,7 +49,6 @@ export function RoomRow({ registration }: { registration: Registration }) {
             icon={MapPinIcon}
             value={draft.text}
             error={draft.error}
-            maxLength={MAX_TITLE_LENGTH}
             autoFocus
             autoCapitalize="characters"
             autoCorrect={false}

@@ -20,6 +20,7 @@ type TextDraft = {
 /** The state of a sheet that edits one text field. Dismissing saves, so no typed text is lost. */
 export function useTextDraft(
   storedText: string,
+  maxLength: number,
   createUpdate: (text: string) => RegistrationUpdate,
 ): TextDraft {
   const { t } = useTranslation();
@@ -27,13 +28,20 @@ export function useTextDraft(
   const [text, setText] = useState(storedText);
   const { mutate, isError } = useAppMutation(updateRegistration);
 
+  function getError(): string | undefined {
+    if (text.length > maxLength) return t('common.tooLong', { maxLength: String(maxLength) });
+    return isError ? t('common.saveFailed') : undefined;
+  }
+  const error = getError();
+
   function openDraft() {
-    // After a failed save, the draft is the only copy of the typed text.
-    if (!isError) setText(storedText);
+    // After an error, the draft is the only copy of the typed text.
+    if (error === undefined) setText(storedText);
     setIsOpen(true);
   }
 
   function saveDraft(onSaved?: () => void) {
+    if (text.length > maxLength) return;
     mutate(createUpdate(text.trim()), {
       onSuccess: () => {
         setIsOpen(false);
@@ -43,10 +51,9 @@ export function useTextDraft(
   }
 
   function dismissDraft() {
-    if (isError || text === storedText) setIsOpen(false);
+    if (error !== undefined || text === storedText) setIsOpen(false);
     else saveDraft();
   }
 
-  const error = isError ? t('common.saveFailed') : undefined;
   return { isOpen, text, error, setText, openDraft, saveDraft, dismissDraft };
 }

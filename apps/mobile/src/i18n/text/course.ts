@@ -69,6 +69,7 @@ export const courseText = defineText({
     reminders: {
       beforeEachClass: 'Before each class',
       next: 'Next reminders',
+      classAt: 'Class: {{dateTime}}',
       offHint: 'Choose when to be reminded. Holidays and canceled classes are skipped.',
       noUpcomingClass: 'This course has no upcoming class to remind you of.',
       exactAlarmsTitle: 'Reminders may arrive late',
@@ -81,7 +82,6 @@ export const courseText = defineText({
       overrideTitle: 'Edit schedule',
       saved: 'Course saved',
       courseTitle: 'Course title',
-      creditsPlaceholder: 'e.g. 1.5',
       invalidCredits: 'Enter a number from 0 to {{maxCredits}}',
       termRequired: 'Choose at least one term',
       numberedSchedule: 'Schedule {{scheduleNumber}}',
@@ -160,6 +160,7 @@ export const courseText = defineText({
     reminders: {
       beforeEachClass: '毎回の授業の前に',
       next: '次の通知',
+      classAt: '{{dateTime}} の授業',
       offHint: '通知するタイミングを選んでください。\n休日や休講の日には届きません。',
       noUpcomingClass: 'これからの授業日がありません。',
       exactAlarmsTitle: '通知が遅れるかも',
@@ -172,7 +173,6 @@ export const courseText = defineText({
       overrideTitle: '曜時限を変更',
       saved: '授業を保存しました',
       courseTitle: '科目名',
-      creditsPlaceholder: '例: 1.5',
       invalidCredits: '0〜{{maxCredits}}の数字で入力してください',
       termRequired: '学期を選んでください',
       numberedSchedule: '学期・曜時限 {{scheduleNumber}}',

@@ -1,0 +1,1 @@
+export { CourseRemindersScreen as default } from '../../features/course/reminders/course-reminders-screen';

@@ -1,0 +1,61 @@
+import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
+import AwardIcon from 'lucide-react-native/icons/award';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import UserIcon from 'lucide-react-native/icons/user';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../../ui/form-text-field';
+import { HueBar } from '../../../ui/hue-bar';
+import { ListGroup } from '../../../ui/list-group';
+import type { Tint } from '../../../ui/theme';
+import type { CourseFormValues } from './course-form';
+
+type ManualCourseFieldsProps = { control: Control<CourseFormValues>; tint: Tint; isNew: boolean };
+
+export function ManualCourseFields({ control, tint, isNew }: ManualCourseFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListGroup>
+        <FormTextField
+          control={control}
+          name="title"
+          variant="headerTitle"
+          label={t('course.editor.courseTitle')}
+          leading={<HueBar hue={tint} />}
+          lengthLimit={MAX_TITLE_LENGTH}
+          autoFocus={isNew}
+          enterKeyHint="done"
+        />
+      </ListGroup>
+      <ListGroup>
+        <FormTextField
+          control={control}
+          name="room"
+          label={t('course.fields.room')}
+          icon={MapPinIcon}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        <FormTextField
+          control={control}
+          name="instructor"
+          label={t('course.fields.instructor')}
+          icon={UserIcon}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <FormTextField
+          control={control}
+          name="credits"
+          label={t('course.fields.credits')}
+          icon={AwardIcon}
+          inputMode="decimal"
+          enterKeyHint="done"
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { TERMS, type Term } from '@campus/domain/calendar/term';
+import type { CourseSchedule, Slot } from '@campus/domain/courses/course';
+import { getSchedules, type Registration } from '@campus/domain/courses/registration';
+import { isSameSlot, listTermSlots } from '@campus/domain/courses/slots';
+import type { Weekday } from '@campus/domain/time';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../../i18n/i18n-provider';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Chip, ChipWrap } from '../../../ui/chip';
+import { FieldError } from '../../../ui/field-error';
+import { Section } from '../../../ui/section';
+import { SPACING } from '../../../ui/tokens';
+import type { CourseFormValues } from './course-form';
+import { SlotGrid } from './slot-grid';
+
+const TERMS_BY_SEASON = { spring: TERMS.slice(0, 4), fall: TERMS.slice(4) };
+
+type ScheduleCardProps = {
+  control: Control<CourseFormValues>;
+  index: number;
+  title: string;
+  nonWeeklyLabels: CourseSchedule['nonWeeklyLabels'];
+  days: readonly Weekday[];
+  /** The student's other courses of the same year. */
+  otherRegistrations: readonly Registration[];
+  onRemove: (() => void) | null;
+};
+
+export function ScheduleCard({
+  control,
+  index,
+  title,
+  nonWeeklyLabels,
+  days,
+  otherRegistrations,
+  onRemove,
+}: ScheduleCardProps) {
+  const { t, formatTerm, formatSchedule } = useFormatters();
+  const { field: termsField, fieldState } = useController({
+    control,
+    name: `schedules.${index}.terms`,
+  });
+  const { field: slotsField } = useController({ control, name: `schedules.${index}.slots` });
+  const terms = termsField.value;
+  const slots = slotsField.value;
+
+  function toggleTerm(term: Term) {
+    termsField.onChange(
+      terms.includes(term) ? terms.filter((other) => other !== term) : [...terms, term],
+    );
+  }
+
+  function findOccupant(slot: Slot): Registration | undefined {
+    return otherRegistrations.find((registration) =>
+      terms
+        .flatMap((term) => listTermSlots(getSchedules(registration), term))
+        .some((takenSlot) => isSameSlot(takenSlot, slot)),
+    );
+  }
+
+  return (
+    <Section
+      title={title}
+      detail={formatSchedule({ terms, slots, nonWeeklyLabels })}
+      footnote={otherRegistrations.length > 0 ? t('course.editor.takenHint') : undefined}
+    >
+      <Card style={styles.card}>
+        <View style={styles.terms}>
+          {Object.entries(TERMS_BY_SEASON).map(([season, seasonTerms]) => (
+            <ChipWrap key={season}>
+              {seasonTerms.map((term) => (
+                <Chip
+                  key={term}
+                  label={formatTerm(term)}
+                  isSelected={terms.includes(term)}
+                  isOnCard
+                  onPress={() => toggleTerm(term)}
+                />
+              ))}
+            </ChipWrap>
+          ))}
+          <FieldError message={fieldState.error?.message} />
+        </View>
+        <SlotGrid
+          days={days}
+          value={slots}
+          findOccupant={findOccupant}
+          onChange={slotsField.onChange}
+        />
+        {onRemove && (
+          <Button
+            variant="dangerSurface"
+            size="medium"
+            label={t('course.editor.removeSchedule')}
+            onPress={onRemove}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md }, terms: { gap: SPACING.sm } });
