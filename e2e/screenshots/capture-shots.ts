@@ -55,7 +55,7 @@ async function showState(page: Page, { state, variant }: Shot, previewUrl: strin
     await state.steps(createStepHelpers(page, variant.language));
     await waitForIdleDom(page);
   }
-  const loadingMap = page.locator('[aria-busy=true]:has(canvas)').first();
+  const loadingMap = page.locator('[data-map][aria-busy=true]').first();
   await loadingMap.waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS });
 }
 
