@@ -6,7 +6,9 @@ const TEST_CODE = [TEST_FILE, '^(apps|packages)/[^/]+/test/'];
 const ALLOWED_IMPORTS = {
   app: ['root', 'features', 'data', 'ui', 'i18n'],
   root: ['features', 'jobs', 'data', 'database', 'platform', 'ui', 'i18n'],
-  features: ['jobs', 'data', 'platform', 'ui', 'i18n'],
+  features: ['shared', 'jobs', 'data', 'platform', 'ui', 'i18n'],
+  // Components and hooks that several features use and that read or write data.
+  shared: ['data', 'ui', 'i18n'],
   jobs: ['data', 'database', 'platform', 'i18n'],
   data: ['database', 'platform', 'i18n'],
   database: ['platform'],
@@ -30,7 +32,7 @@ const rules = [
   ...layerRules,
   {
     name: 'no-feature-to-feature',
-    comment: 'Shared data belongs in src/data and shared components in src/ui.',
+    comment: 'Code that several features use belongs in src/data, src/ui or src/shared.',
     from: { path: `${APP_SOURCE}/features/([^/]+)/`, pathNot: TEST_FILE },
     to: { path: `${APP_SOURCE}/features/`, pathNot: `${APP_SOURCE}/features/$1/` },
   },
@@ -63,6 +65,18 @@ const rules = [
     comment: 'The phone has no Node.js built-in modules.',
     from: { path: [APP_SOURCE, '^packages/domain/src/'], pathNot: TEST_FILE },
     to: { dependencyTypes: ['core'] },
+  },
+  {
+    name: 'no-schema-library-in-app',
+    comment: 'TypeBox adds 0.8 MB to the bundle. The app calls the generated validators instead.',
+    from: {
+      path: [APP_SOURCE, '^packages/domain/src/'],
+      pathNot: ['^packages/domain/src/api/', TEST_FILE],
+    },
+    to: {
+      path: ['^packages/domain/src/api/', 'node_modules/typebox/'],
+      dependencyTypesNot: ['type-only'],
+    },
   },
   {
     name: 'no-cycle',

@@ -56,7 +56,12 @@ const NATIVE_TEXT_IMPORT = {
 
 // No rule here needs type information or module resolution: tsc and dependency-cruiser cover both.
 export default defineConfig(
-  globalIgnores(['**/{.expo,artifacts,dist}/', 'apps/mobile/{android,ios}/', 'dev/public/vendor/']),
+  globalIgnores([
+    '**/{.expo,artifacts,dist}/',
+    'apps/mobile/{android,ios}/',
+    'dev/public/vendor/',
+    '**/*.generated.*',
+  ]),
   typescriptEslint.configs.recommended,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

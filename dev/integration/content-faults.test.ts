@@ -8,7 +8,6 @@ import { getAppContext, type AppContext } from '@campus/mobile/src/data/app-cont
 import { createHttpSharedDataSource } from '@campus/mobile/src/data/content/http-shared-data-source';
 import { refreshContent } from '@campus/mobile/src/jobs/content-refresh/refresh-content';
 import { createHeadlessServices } from '@campus/mobile/test/headless-services';
-import { Type } from 'typebox';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 type Handler = (response: ServerResponse, request: IncomingMessage) => void;
@@ -178,7 +177,7 @@ it('retries each refused request on the next open, with its cursor', async () =>
 });
 
 describe('createApiClient', () => {
-  const request = { path: '/', schema: Type.Array(Type.Number()) };
+  const request = { path: '/', isValidBody: Array.isArray };
 
   it('refuses a body over the size limit before it ends', async () => {
     handleRequest = (response) => response.write(' '.repeat(2000));

@@ -1,5 +1,5 @@
-import { AcademicCalendarSchema } from '@campus/domain/calendar/academic-calendar';
-import { QuestSchema } from '@campus/domain/quests/quest';
+import { AcademicCalendarSchema } from '@campus/domain/api/calendar-schema';
+import { QuestSchema } from '@campus/domain/api/quest-schema';
 import buildingsJson from '@campus/server/content/buildings.json' with { type: 'json' };
 import calendarJson from '@campus/server/content/calendars/2026.json' with { type: 'json' };
 import questsJson from '@campus/server/content/quests.json' with { type: 'json' };

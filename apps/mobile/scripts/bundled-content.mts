@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { BusScheduleSchema } from '@campus/domain/bus/schedule';
-import { AcademicCalendarSchema } from '@campus/domain/calendar/academic-calendar';
+import { BusScheduleSchema } from '@campus/domain/api/bus-schedule-schema';
+import { AcademicCalendarSchema } from '@campus/domain/api/calendar-schema';
 import type { Static, TSchema } from 'typebox';
 import { Check } from 'typebox/value';
 

@@ -2,11 +2,15 @@ import { cp, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { formatBundleSummary, listBundleProblems, readBundle } from './check-phone/bundles.mts';
+import {
+  APP_DIRECTORY,
+  exportBundles,
+  formatBundleSummary,
+  listBundleProblems,
+} from './check-phone/bundles.mts';
 import { listNativeProblems, readNativeProjects } from './check-phone/native-projects.mts';
 import { runExpo } from './check-phone/run-expo.mts';
 
-const APP_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const MODULE_DIRECTORY = path.resolve(APP_DIRECTORY, '../../node_modules');
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'src'];
 
@@ -23,8 +27,7 @@ async function checkNativeProjects(projectDirectory: string): Promise<string[]> 
 }
 
 async function checkBundles(exportDirectory: string): Promise<string[]> {
-  await runExpo(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', exportDirectory]);
-  const bundles = ['ios', 'android'].map((platform) => readBundle(exportDirectory, platform));
+  const bundles = await exportBundles(exportDirectory);
   for (const bundle of bundles) console.log(formatBundleSummary(bundle));
   return bundles.flatMap(listBundleProblems);
 }

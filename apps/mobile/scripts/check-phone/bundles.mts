@@ -1,7 +1,10 @@
 import { globSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-const MAX_BUNDLE_BYTES = 7_000_000;
+import { runExpo } from './run-expo.mts';
+
+export const APP_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+export const MAX_BUNDLE_BYTES = 7_000_000;
 const LISTED_PACKAGE_COUNT = 10;
 const DEVELOPMENT_MODULE_PATTERN = /(^|\/)(dev|test|e2e|benchmarks)\/|\.test\.tsx?$/;
 
@@ -14,7 +17,7 @@ export type Bundle = {
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 
 /** Reads one platform's Hermes bundle from the output of `expo export --source-maps`. */
-export function readBundle(exportDirectory: string, platform: string): Bundle {
+function readBundle(exportDirectory: string, platform: string): Bundle {
   const [bundlePath] = globSync(path.join(exportDirectory, '_expo/static/js', platform, '*.hbc'));
   if (!bundlePath) throw new Error(`No ${platform} Hermes bundle in ${exportDirectory}.`);
   const sourceMap: SourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
@@ -26,6 +29,11 @@ export function readBundle(exportDirectory: string, platform: string): Bundle {
       sourceLength: sourceMap.sourcesContent[index]?.length ?? 0,
     })),
   };
+}
+
+export async function exportBundles(exportDirectory: string): Promise<Bundle[]> {
+  await runExpo(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', exportDirectory]);
+  return ['ios', 'android'].map((platform) => readBundle(exportDirectory, platform));
 }
 
 function getPackageName(modulePath: string): string | null {

@@ -1,14 +1,14 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 
-import { listActiveAlerts } from '@campus/domain/bus/alerts';
-import { listDepartures } from '@campus/domain/bus/departures';
 import {
   BusAlertsResponseSchema,
   BusDeparturesResponseSchema,
   BusTripResponseSchema,
-} from '@campus/domain/bus/responses';
-import { BusScheduleSchema } from '@campus/domain/bus/schedule';
+} from '@campus/domain/api/bus-response-schemas';
+import { BusScheduleSchema } from '@campus/domain/api/bus-schedule-schema';
+import { listActiveAlerts } from '@campus/domain/bus/alerts';
+import { listDepartures } from '@campus/domain/bus/departures';
 import { findTripDetail } from '@campus/domain/bus/trip-detail';
 import type { Instant } from '@campus/domain/time';
 

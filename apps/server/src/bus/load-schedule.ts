@@ -1,6 +1,7 @@
 import { Compile } from 'typebox/compile';
 
-import { BusScheduleSchema, mergeSchedules } from '@campus/domain/bus/schedule';
+import { BusScheduleSchema } from '@campus/domain/api/bus-schedule-schema';
+import { mergeSchedules } from '@campus/domain/bus/schedule';
 import { createScheduleIndex, type ScheduleIndex } from '@campus/domain/bus/schedule-index';
 
 import type { Database } from '../database/database.ts';

@@ -4,14 +4,14 @@ import type { FastifyPluginCallbackTypebox } from '@fastify/type-provider-typebo
 import type { FastifyReply } from 'fastify';
 import { Type, type Static } from 'typebox';
 
+import { BuildingSchema } from '@campus/domain/api/building-schema';
+import { AcademicCalendarSchema } from '@campus/domain/api/calendar-schema';
 import { createContentResponseSchema } from '@campus/domain/api/content';
-import { BuildingSchema } from '@campus/domain/buildings/building';
-import { AcademicCalendarSchema } from '@campus/domain/calendar/academic-calendar';
-import { TermSchema } from '@campus/domain/calendar/term';
-import { CourseSchema } from '@campus/domain/courses/course';
-import { ExamSchema } from '@campus/domain/exams/exam';
-import { QuestSchema } from '@campus/domain/quests/quest';
-import { RestaurantSchema } from '@campus/domain/restaurants/restaurant';
+import { CourseSchema } from '@campus/domain/api/course-schema';
+import { ExamSchema } from '@campus/domain/api/exam-schema';
+import { TermSchema } from '@campus/domain/api/primitives';
+import { QuestSchema } from '@campus/domain/api/quest-schema';
+import { RestaurantSchema } from '@campus/domain/api/restaurant-schema';
 
 import { ErrorResponseSchema, HttpError } from '../http/http-error.ts';
 import { sendPreparedResponse } from '../http/prepared-response.ts';

@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { Type, type Static, type TSchema } from 'typebox';
 import { Value } from 'typebox/value';
 
-import { BuildingSchema, type Building } from '@campus/domain/buildings/building';
-import {
-  AcademicCalendarSchema,
-  type AcademicCalendar,
-} from '@campus/domain/calendar/academic-calendar';
+import { BuildingSchema } from '@campus/domain/api/building-schema';
+import { AcademicCalendarSchema } from '@campus/domain/api/calendar-schema';
+import { QuestSchema } from '@campus/domain/api/quest-schema';
+import type { Building } from '@campus/domain/buildings/building';
+import type { AcademicCalendar } from '@campus/domain/calendar/academic-calendar';
 import { getAcademicYear } from '@campus/domain/calendar/term';
-import { QuestSchema, type Quest } from '@campus/domain/quests/quest';
+import type { Quest } from '@campus/domain/quests/quest';
 
 export type StarterContent = {
   calendars: AcademicCalendar[];

@@ -1,5 +1,3 @@
-import { Type } from 'typebox';
-
 import type { LocalDate } from '../time.ts';
 
 /** In chronological order within an academic year. */
@@ -14,7 +12,6 @@ export const TERMS = [
   'spring_break',
 ] as const;
 
-export const TermSchema = Type.Enum(TERMS);
 export type Term = (typeof TERMS)[number];
 
 /** The modules are the six terms that are not breaks. */

@@ -1,11 +1,6 @@
-import { Type, type Static } from 'typebox';
+import type { Static } from 'typebox';
 
-import {
-  createNullableSchema,
-  LocalTimeSchema,
-  NullableStringSchema,
-  WeekdaySchema,
-} from '../api/primitives.ts';
+import type { OpeningIntervalSchema, RestaurantSchema } from '../api/restaurant-schema.ts';
 
 export const CUISINES = [
   'cafeteria',
@@ -21,27 +16,6 @@ export const CUISINES = [
   'izakaya',
   'other',
 ] as const;
-
-/** A `close` at or before `open` falls on the next day, so equal times mean 24 hours. */
-const OpeningIntervalSchema = Type.Object({
-  day: WeekdaySchema,
-  open: LocalTimeSchema,
-  close: LocalTimeSchema,
-});
-
-export const RestaurantSchema = Type.Object({
-  id: Type.String(),
-  name: Type.String(),
-  nameEn: NullableStringSchema,
-  lat: Type.Number(),
-  lng: Type.Number(),
-  cuisine: Type.Enum(CUISINES),
-  priceBand: Type.Integer({ minimum: 1, maximum: 3 }),
-  /** Null when the hours are unknown. A day without an interval is a closed day. */
-  hours: createNullableSchema(Type.Array(OpeningIntervalSchema)),
-  note: Type.String(),
-  noteEn: NullableStringSchema,
-});
 
 export type Cuisine = (typeof CUISINES)[number];
 export type OpeningInterval = Static<typeof OpeningIntervalSchema>;

@@ -1,15 +1,15 @@
 import { create as createAxios, isAxiosError } from 'axios';
-import type { Static, TSchema } from 'typebox';
-import { Check } from 'typebox/value';
 
 import type { ApiFailure, ApiResult, DownloadProgress } from './api-result';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const DEFAULT_MAX_BODY_BYTES = 10_000_000;
 
-export type ApiRequest<Schema extends TSchema> = {
+export type Validator<Value> = (value: unknown) => value is Value;
+
+export type ApiRequest<Body> = {
   path: string;
-  schema: Schema;
+  isValidBody: Validator<Body>;
   /** A parameter whose value is null or undefined is omitted. */
   query?: Record<string, string | number | null | undefined>;
   /** Covers the whole exchange, including the body. */
@@ -20,15 +20,10 @@ export type ApiRequest<Schema extends TSchema> = {
 
 export type ApiClient = {
   /** Resolves with a failure for every network, status and body fault. */
-  getJson: <Schema extends TSchema>(
-    request: ApiRequest<Schema>,
-  ) => Promise<ApiResult<Static<Schema>>>;
+  getJson: <Body>(request: ApiRequest<Body>) => Promise<ApiResult<Body>>;
 };
 
-function parseBody<Schema extends TSchema>(
-  text: string,
-  schema: Schema,
-): ApiResult<Static<Schema>> {
+function parseBody<Body>(text: string, isValidBody: Validator<Body>): ApiResult<Body> {
   let body: unknown;
   try {
     body = JSON.parse(text);
@@ -36,7 +31,7 @@ function parseBody<Schema extends TSchema>(
     if (error instanceof SyntaxError) return { kind: 'invalid_body', reason: 'not_json' };
     throw error;
   }
-  if (!Check(schema, body)) return { kind: 'invalid_body', reason: 'schema_mismatch' };
+  if (!isValidBody(body)) return { kind: 'invalid_body', reason: 'schema_mismatch' };
   return { kind: 'ok', body };
 }
 
@@ -48,7 +43,7 @@ export function createApiClient(baseUrl: string): ApiClient {
     validateStatus: null,
   });
 
-  async function downloadText(request: ApiRequest<TSchema>): Promise<ApiResult<string>> {
+  async function downloadText(request: ApiRequest<unknown>): Promise<ApiResult<string>> {
     const { timeoutMs = DEFAULT_TIMEOUT_MS, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = request;
     const controller = new AbortController();
     let failure: ApiFailure = { kind: 'network' };
@@ -83,7 +78,7 @@ export function createApiClient(baseUrl: string): ApiClient {
   return {
     async getJson(request) {
       const result = await downloadText(request);
-      return result.kind === 'ok' ? parseBody(result.body, request.schema) : result;
+      return result.kind === 'ok' ? parseBody(result.body, request.isValidBody) : result;
     },
   };
 }

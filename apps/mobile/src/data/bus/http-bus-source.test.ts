@@ -1,5 +1,3 @@
-import { Check } from 'typebox/value';
-
 import type { ApiClient } from '../api/api-client';
 import { BUNDLED_BUS_SCHEDULE } from './bundled-schedule';
 import { createHttpBusSource } from './http-bus-source';
@@ -8,7 +6,8 @@ const SCHEMA_MISMATCH = { kind: 'invalid_body', reason: 'schema_mismatch' } as c
 
 function createSource(body: unknown) {
   const apiClient: ApiClient = {
-    getJson: async ({ schema }) => (Check(schema, body) ? { kind: 'ok', body } : SCHEMA_MISMATCH),
+    getJson: async ({ isValidBody }) =>
+      isValidBody(body) ? { kind: 'ok', body } : SCHEMA_MISMATCH,
   };
   return createHttpBusSource(apiClient);
 }

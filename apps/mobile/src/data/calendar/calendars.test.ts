@@ -1,15 +1,14 @@
-import { AcademicCalendarSchema } from '@campus/domain/calendar/academic-calendar';
 import { buildCalendar } from '@campus/domain/test/builders';
-import { Errors } from 'typebox/value';
 
 import bundledCalendar from '../../../assets/bundled/calendar.json';
 import { createHeadlessServices } from '../../../test/headless-services';
 import { seedContext } from '../../../test/seed';
+import { isAcademicCalendar } from '../api/validators.generated';
 import { writeDocument } from '../content/document-repository';
 import { readCalendars } from './calendars';
 
 it('bundles a calendar that matches the API schema', () => {
-  expect(Errors(AcademicCalendarSchema, bundledCalendar)).toEqual([]);
+  expect(isAcademicCalendar(bundledCalendar)).toBe(true);
 });
 
 it('prefers a downloaded calendar to the bundled one of the same year', async () => {

@@ -1,36 +1,33 @@
-import { createContentResponseSchema } from '@campus/domain/api/content';
-import { BuildingSchema } from '@campus/domain/buildings/building';
-import { AcademicCalendarSchema } from '@campus/domain/calendar/academic-calendar';
-import { CourseSchema } from '@campus/domain/courses/course';
-import { ExamSchema } from '@campus/domain/exams/exam';
-import { QuestSchema } from '@campus/domain/quests/quest';
-import { RestaurantSchema } from '@campus/domain/restaurants/restaurant';
-import { Type, type Static, type TSchema } from 'typebox';
-import { Check } from 'typebox/value';
-
-import type { ApiClient, ApiRequest } from '../api/api-client';
+import type { ApiClient, ApiRequest, Validator } from '../api/api-client';
+import {
+  isAcademicCalendar,
+  isBuilding,
+  isContentEnvelope,
+  isCourse,
+  isExam,
+  isQuest,
+  isRestaurant,
+} from '../api/validators.generated';
 import { processInBatches, yieldToEventLoop } from '../batches';
 import type { ContentResult, SharedDataSource } from './shared-data-source';
 
 const CATALOG_TIMEOUT_MS = 120_000;
 const MAX_CATALOG_BYTES = 100_000_000;
-const CHECK_BATCH_SIZE = 50;
-
-// Checking 13,000 items in one task would block the interface, so they are checked in batches.
-const EnvelopeSchema = createContentResponseSchema(Type.Unknown());
+// Checking a whole catalog in one task would block the interface.
+const CHECK_BATCH_SIZE = 1000;
 
 export function createHttpSharedDataSource(apiClient: ApiClient): SharedDataSource {
-  async function fetchContent<ItemSchema extends TSchema>(
-    itemSchema: ItemSchema,
-    request: Omit<ApiRequest<TSchema>, 'schema'>,
-  ): Promise<ContentResult<Static<ItemSchema>>> {
-    const result = await apiClient.getJson({ ...request, schema: EnvelopeSchema });
+  async function fetchContent<Item>(
+    isValidItem: Validator<Item>,
+    request: Omit<ApiRequest<unknown>, 'isValidBody'>,
+  ): Promise<ContentResult<Item>> {
+    const result = await apiClient.getJson({ ...request, isValidBody: isContentEnvelope });
     if (result.kind !== 'ok') return result;
 
     await yieldToEventLoop();
-    const items: Static<ItemSchema>[] = [];
+    const items: Item[] = [];
     await processInBatches(result.body.items, CHECK_BATCH_SIZE, (batch) => {
-      items.push(...batch.filter((item) => Check(itemSchema, item)));
+      items.push(...batch.filter(isValidItem));
     });
     if (items.length < result.body.items.length) {
       return { kind: 'invalid_body', reason: 'schema_mismatch' };
@@ -40,7 +37,7 @@ export function createHttpSharedDataSource(apiClient: ApiClient): SharedDataSour
 
   return {
     fetchCourses: (academicYear, cursor, onProgress) =>
-      fetchContent(CourseSchema, {
+      fetchContent(isCourse, {
         path: '/courses',
         query: { academic_year: academicYear, updated_since: cursor },
         timeoutMs: CATALOG_TIMEOUT_MS,
@@ -48,21 +45,21 @@ export function createHttpSharedDataSource(apiClient: ApiClient): SharedDataSour
         onProgress,
       }),
     fetchExams: (academicYear, cursor) =>
-      fetchContent(ExamSchema, {
+      fetchContent(isExam, {
         path: '/exams',
         query: { academic_year: academicYear, updated_since: cursor },
       }),
     fetchRestaurants: (cursor) =>
-      fetchContent(RestaurantSchema, { path: '/restaurants', query: { updated_since: cursor } }),
+      fetchContent(isRestaurant, { path: '/restaurants', query: { updated_since: cursor } }),
     fetchQuests: (cursor) =>
-      fetchContent(QuestSchema, { path: '/quests', query: { updated_since: cursor } }),
+      fetchContent(isQuest, { path: '/quests', query: { updated_since: cursor } }),
     fetchBuildings: (cursor) =>
-      fetchContent(BuildingSchema, { path: '/buildings', query: { updated_since: cursor } }),
+      fetchContent(isBuilding, { path: '/buildings', query: { updated_since: cursor } }),
     fetchCalendar: (academicYear) =>
       apiClient.getJson({
         path: '/calendar',
         query: { academic_year: academicYear },
-        schema: AcademicCalendarSchema,
+        isValidBody: isAcademicCalendar,
       }),
   };
 }

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { Check } from 'typebox/value';
 import { expect, it } from 'vitest';
 
-import { BusScheduleSchema, type BusSchedule } from '@campus/domain/bus/schedule';
+import { BusScheduleSchema } from '@campus/domain/api/bus-schedule-schema';
+import type { BusSchedule } from '@campus/domain/bus/schedule';
 import { createScheduleIndex } from '@campus/domain/bus/schedule-index';
 
 import { buildGtfsFiles, encodeGtfsArchive } from '../../../test/gtfs-builders.ts';
