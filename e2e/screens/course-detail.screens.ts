@@ -10,7 +10,7 @@ const informationTheory: RegistrationSeed = {
   code: 'GB40601',
   hue: 'pink',
   reminderOffsets: [10, 1440],
-  memo: '教科書は第2版。期末試験 60%、レポート 40%。',
+  memo: '教科書は第2版。\n期末試験 60%、レポート 40%。',
   attendance: {
     '2027-01-08': 'present',
     '2027-01-12': 'late',
@@ -50,7 +50,16 @@ export const states: ScreenStates = {
       schedules: [{ terms: ['fall_C'], slots: [{ day: 4, period: 1 }], nonWeeklyLabels: [] }],
     },
   }),
-  'removed-from-catalog': showCourse({ ...informationTheory, catalogStatus: 'removed' }),
+  'removed-from-catalog': {
+    route: '/course/2026:GB40699',
+    registrations: [
+      {
+        ...informationTheory,
+        catalogStatus: 'removed',
+        course: { id: '2026:GB40699', code: 'GB40699' },
+      },
+    ],
+  },
   'long-title': longCourse,
   instructors: { ...longCourse, steps: ({ tap }) => tap('ほか11名', 'and 11 more') },
   'over-absence-limit': showCourse({

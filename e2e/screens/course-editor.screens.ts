@@ -6,9 +6,9 @@ export const states: ScreenStates = {
   new: newCourse,
   'validation-errors': {
     ...newCourse,
-    steps: async ({ tap, fill }) => {
+    steps: async ({ page, tap, fill, selectText }) => {
       await fill('単位数', 'Credits', '99');
-      await tap('秋C', 'Fall C');
+      await page.getByRole('checkbox', { name: selectText('秋C', 'Fall C') }).click();
       await tap('保存', 'Save');
     },
   },

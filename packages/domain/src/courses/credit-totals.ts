@@ -9,9 +9,11 @@ export type CreditTotal = {
 };
 
 export function sumCredits(registrations: Registration[]): CreditTotal {
+  const credits = registrations.reduce((sum, { course }) => sum + (course.credits ?? 0), 0);
   return {
     registrations,
-    credits: registrations.reduce((sum, { course }) => sum + (course.credits ?? 0), 0),
+    // Rounding removes the floating-point error of a sum such as 0.1 + 0.2.
+    credits: Number(credits.toFixed(2)),
     unknownCourseCount: registrations.filter(({ course }) => course.credits === null).length,
   };
 }

@@ -73,7 +73,7 @@ export function CourseHeader({ course, schedules, tint, isManual = false }: Cour
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   backdrop: { height: 300 },
   header: { gap: 2, paddingHorizontal: SPACING.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.banner,
-    backgroundColor: colors.surface,
+    // The dark surface colour is too close to the backdrop.
+    backgroundColor: colorScheme === 'dark' ? colors.surfaceMuted : colors.surface,
   },
 }));

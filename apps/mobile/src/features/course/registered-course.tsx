@@ -26,7 +26,9 @@ export function RegisteredCourse({ registration }: { registration: Registration 
   const { t, joinParts } = useFormatters();
   const { courseId, course, hue, catalogStatus, reminderOffsets, scheduleOverride } = registration;
   const isManual = catalogStatus === 'manual';
-  const reminderLabels = reminderOffsets.map((offset) => t(`common.reminderOffset.${offset}`));
+  const reminderLabels = reminderOffsets.map((offset) =>
+    t(`course.reminders.shortOffset.${offset}`),
+  );
 
   return (
     <StackScreen

@@ -80,7 +80,10 @@ function TermBar({ term, total, height, isSelected, onPress }: TermBarProps) {
           course.credits ? (
             <View
               key={courseId}
-              style={[styles.segment, { flex: course.credits, backgroundColor: tints[hue].base }]}
+              style={[
+                styles.segment,
+                { flex: course.credits / total.credits, backgroundColor: tints[hue].base },
+              ]}
             />
           ) : null,
         )}

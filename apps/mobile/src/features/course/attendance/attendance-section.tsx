@@ -7,8 +7,8 @@ import {
 import type { AttendanceStatus, Registration } from '@campus/domain/courses/registration';
 import type { LocalDate } from '@campus/domain/time';
 import { router } from 'expo-router';
-import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import type { TFunction } from 'i18next';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,10 +17,8 @@ import { useCalendars } from '../../../data/calendar/calendar-hooks';
 import { useToday } from '../../../data/device-hooks';
 import { updateRegistration } from '../../../data/registrations/registration-mutations';
 import { useFormatters } from '../../../i18n/i18n-provider';
-import { Card } from '../../../ui/card';
-import { Chip, ChipWrap } from '../../../ui/chip';
-import { EmptyState } from '../../../ui/empty-state';
 import { ListGroup } from '../../../ui/list-group';
+import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
@@ -29,6 +27,7 @@ import { getCourseEditorPath } from '../course-paths';
 import { AbsenceLimitRow } from './absence-limit-row';
 import { ClassDateGrid } from './class-date-grid';
 import { StatusPicker } from './status-picker';
+import { TermPager } from './term-pager';
 
 // A course with more class dates shows one term at a time.
 const MAX_UNFILTERED_DATE_COUNT = 15;
@@ -40,7 +39,7 @@ function describeRemainingAbsences(remainingCount: number, t: TFunction): string
 }
 
 export function AttendanceSection({ registration }: { registration: Registration }) {
-  const { t, joinParts, formatDate, formatTerm } = useFormatters();
+  const { t, joinParts, formatDate } = useFormatters();
   const { playHaptic } = useUiServices();
   const today = useToday();
   const { mutate: update } = useAppMutation(updateRegistration);
@@ -53,7 +52,6 @@ export function AttendanceSection({ registration }: { registration: Registration
   if (!selectedClass) return <NoClassDates courseId={courseId} />;
 
   const allowance = getAbsenceAllowance(classDates, registration.absenceLimit);
-  const termStarts = classDates.filter(({ term }, index) => term !== classDates[index - 1]?.term);
   const isFiltered = classDates.length > MAX_UNFILTERED_DATE_COUNT;
 
   function markDate(date: LocalDate, status: AttendanceStatus | null) {
@@ -73,24 +71,19 @@ export function AttendanceSection({ registration }: { registration: Registration
       <ListGroup>
         <View style={styles.content}>
           {isFiltered && (
-            <ChipWrap>
-              {termStarts.map(({ term, date }) => (
-                <Chip
-                  key={date}
-                  kind="radio"
-                  label={formatTerm(term)}
-                  isSelected={term === selectedClass.term}
-                  isOnCard
-                  onPress={() => setSelectedDate(date)}
-                />
-              ))}
-            </ChipWrap>
+            <TermPager
+              classDates={classDates}
+              term={selectedClass.term}
+              onSelect={setSelectedDate}
+            />
           )}
           <ClassDateGrid
             classDates={classDates.filter(({ term }) => !isFiltered || term === selectedClass.term)}
             selectedDate={selectedClass.date}
             onSelect={setSelectedDate}
           />
+        </View>
+        <View style={styles.content}>
           <Text variant="label" weight="bold" aria-live="polite">
             {joinParts([
               t('course.attendance.classNumber', {
@@ -124,20 +117,18 @@ function NoClassDates({ courseId }: { courseId: string }) {
   const { t } = useFormatters();
   return (
     <Section title={t('course.attendance.title')}>
-      <Card>
-        <EmptyState
-          isCompact
+      <ListGroup>
+        <ListRow
           icon={CalendarOffIcon}
           title={t('course.attendance.noDatesTitle')}
-          hint={t('course.attendance.noDatesHint')}
-          action={{
-            label: t('course.attendance.setSlots'),
-            onPress: () => router.push(getCourseEditorPath(courseId)),
-          }}
+          subtitle={t('course.attendance.noDatesHint')}
+          onPress={() => router.push(getCourseEditorPath(courseId))}
         />
-      </Card>
+      </ListGroup>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 10, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,4 +1,4 @@
-import { TERMS, type Term } from '@campus/domain/calendar/term';
+import type { Term } from '@campus/domain/calendar/term';
 import type { CourseSchedule, Slot } from '@campus/domain/courses/course';
 import { getSchedules, type Registration } from '@campus/domain/courses/registration';
 import { isSameSlot, listTermSlots } from '@campus/domain/courses/slots';
@@ -12,11 +12,16 @@ import { Card } from '../../../ui/card';
 import { Chip, ChipWrap } from '../../../ui/chip';
 import { FieldError } from '../../../ui/field-error';
 import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import type { CourseFormValues } from './course-form';
 import { SlotGrid } from './slot-grid';
 
-const TERMS_BY_SEASON = { spring: TERMS.slice(0, 4), fall: TERMS.slice(4) };
+const TERM_ROWS: readonly Term[][] = [
+  ['spring_A', 'spring_B', 'spring_C'],
+  ['fall_A', 'fall_B', 'fall_C'],
+  ['summer_break', 'spring_break'],
+];
 
 type ScheduleCardProps = {
   control: Control<CourseFormValues>;
@@ -64,43 +69,47 @@ export function ScheduleCard({
   return (
     <Section
       title={title}
-      detail={formatSchedule({ terms, slots, nonWeeklyLabels })}
       footnote={otherRegistrations.length > 0 ? t('course.editor.takenHint') : undefined}
     >
-      <Card style={styles.card}>
-        <View style={styles.terms}>
-          {Object.entries(TERMS_BY_SEASON).map(([season, seasonTerms]) => (
-            <ChipWrap key={season}>
-              {seasonTerms.map((term) => (
-                <Chip
-                  key={term}
-                  label={formatTerm(term)}
-                  isSelected={terms.includes(term)}
-                  isOnCard
-                  onPress={() => toggleTerm(term)}
-                />
-              ))}
-            </ChipWrap>
-          ))}
-          <FieldError message={fieldState.error?.message} />
-        </View>
-        <SlotGrid
-          days={days}
-          value={slots}
-          findOccupant={findOccupant}
-          onChange={slotsField.onChange}
-        />
-        {onRemove && (
-          <Button
-            variant="dangerSurface"
-            size="medium"
-            label={t('course.editor.removeSchedule')}
-            onPress={onRemove}
+      <Card>
+        <View role="group" aria-label={title} style={styles.fields}>
+          <View style={styles.terms}>
+            {TERM_ROWS.map((rowTerms, rowIndex) => (
+              <ChipWrap key={rowIndex}>
+                {rowTerms.map((term) => (
+                  <Chip
+                    key={term}
+                    label={formatTerm(term)}
+                    isSelected={terms.includes(term)}
+                    isOnCard
+                    onPress={() => toggleTerm(term)}
+                  />
+                ))}
+              </ChipWrap>
+            ))}
+            <FieldError message={fieldState.error?.message} />
+          </View>
+          <SlotGrid
+            days={days}
+            value={slots}
+            findOccupant={findOccupant}
+            onChange={slotsField.onChange}
           />
-        )}
+          <Text variant="label" weight="bold" align="center" aria-live="polite">
+            {formatSchedule({ terms, slots, nonWeeklyLabels })}
+          </Text>
+          {onRemove && (
+            <Button
+              variant="dangerSurface"
+              size="medium"
+              label={t('course.editor.removeSchedule')}
+              onPress={onRemove}
+            />
+          )}
+        </View>
       </Card>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.md }, terms: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ fields: { gap: SPACING.md }, terms: { gap: SPACING.sm } });
