@@ -25,8 +25,9 @@ async function loadCatalog(database: Database, filePath: string): Promise<void> 
   const { addedCount, changedCount, unchangedCount } = await importCatalogFile(database, {
     filePath,
     academicYear,
-    // The file replaces the sample courses.
+    // The file replaces the sample courses and their exams.
     allowMassDeletion: true,
+    allowExamDeletion: true,
   });
   console.log(
     `Catalog:   ${addedCount + changedCount + unchangedCount} courses of ${academicYear}`,

@@ -8,7 +8,7 @@ export const MAIN_PATH = join(import.meta.dirname, '../src/main.ts');
 /** Starts the production entry on a free port, and resolves when it listens. */
 export function startServerProcess(databaseUrl: string): Promise<ServerProcess> {
   const child = spawn(process.execPath, [MAIN_PATH], {
-    env: { DATABASE_URL: databaseUrl, PORT: '0' },
+    env: { NODE_ENV: 'production', DATABASE_URL: databaseUrl, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   return new Promise((resolve, reject) => {

@@ -24,6 +24,12 @@ function parseRows(rows: string[][]): Promise<Catalog> {
   return parseCatalog(buildCsvFile(rows), 2026);
 }
 
+/** Quotes only the cells that contain a line break, so the comma in 火・金3,4 is bare. */
+function formatUnquotedCsv(rows: string[][], delimiter: string): string {
+  const formatCell = (cell: string) => (cell.includes('\n') ? `"${cell}"` : cell);
+  return rows.map((row) => row.map(formatCell).join(delimiter)).join('\r\n');
+}
+
 describe('file forms', () => {
   it.each([
     ['CP932 without a header', buildCsvFile([ROW])],
@@ -35,6 +41,19 @@ describe('file forms', () => {
     ['trailing empty columns', buildCsvFile([[...ROW, '', '']])],
     ['spaces around cells', buildCsvFile([ROW.map((cell) => ` ${cell}\u3000`)])],
     ['a title row', buildCsvFile([['2026年度 開設科目'], ROW])],
+    ['a title that resembles a code', buildCsvFile([['KdB2026'], DEFAULT_HEADER, ROW])],
+    ['a title row of two cells', buildCsvFile([['開設科目', '2026/4/1'], ROW])],
+    ['semicolon delimiters', Buffer.from(formatUnquotedCsv([ROW], ';'))],
+    ['tab delimiters', Buffer.from(formatUnquotedCsv([ROW], '\t'))],
+    ['semicolons between quoted cells', Buffer.from(CSV_TEXT.replaceAll('","', '";"'))],
+    [
+      'semicolons below a title with commas',
+      Buffer.from(formatUnquotedCsv([['KdB, April 1, 2026'], DEFAULT_HEADER, ROW], ';')),
+    ],
+    ['tabs in UTF-16', Buffer.from(`\uFEFF${formatUnquotedCsv([ROW], '\t')}`, 'utf16le')],
+    ['a decimal comma', buildCsvFile([buildCatalogRow({ credits: '2,0' })])],
+    ['a lower-case term', buildCsvFile([buildCatalogRow({ terms: '秋c' })])],
+    ['another date spelling', buildCsvFile([ROW.with(17, '2026/4/1 9:00')])],
     ['a lower-case, full-width code', buildCsvFile([buildCatalogRow({ code: 'ｇｂ40601' })])],
     ['reordered columns', buildCsvFile([DEFAULT_HEADER.toReversed(), ROW.toReversed()])],
     ['a repeated header and course', buildCsvFile([DEFAULT_HEADER, ROW, DEFAULT_HEADER, ROW])],
@@ -99,8 +118,8 @@ describe('faults', () => {
     ],
     [buildCatalogRow({ title: '' }), 'Row 2: 科目名 of GB40601 is empty.'],
     [
-      buildCatalogRow({ credits: '1,5' }),
-      'Row 2: expected a number such as 1.5 in 単位数, received "1,5".',
+      buildCatalogRow({ credits: '2単位' }),
+      'Row 2: expected a number such as 1.5 in 単位数, received "2単位".',
     ],
     [
       buildCatalogRow({ slots: '月1' }),
@@ -130,14 +149,6 @@ describe('faults', () => {
       'not a readable CSV file',
     );
   });
-
-  it.each([';', '\t'])(
-    'names the expected delimiter for a file that uses %j',
-    async (delimiter) => {
-      const file = Buffer.from(CSV_TEXT.replaceAll('","', `"${delimiter}"`));
-      await expect(parseCatalog(file, 2026)).rejects.toThrow('CSV file with comma delimiters');
-    },
-  );
 
   it('rejects a CSV file whose encoding a control character hides', async () => {
     const file = Buffer.from(formatCsv([buildCatalogRow({ titleEn: 'Information\x1BTheory' })]));

@@ -21,8 +21,10 @@ export type Catalog = {
 };
 
 const CODE_PATTERN = /^[0-9A-Z]{7}$/;
-const CREDITS_PATTERN = /^\d{1,2}(\.\d+)?$/;
+// A spreadsheet that writes semicolon delimiters also writes decimal commas.
+const CREDITS_PATTERN = /^\d{1,2}(\.\d+|,\d{1,2})?$/;
 const UNKNOWN_CREDITS_PATTERN = /^[?—―-]?$/;
+const MAX_TITLE_CELL_COUNT = 3;
 const UNDECODED_CHARACTER_PATTERN = /[\0\uFFFD\p{Surrogate}]/u;
 
 /** Parses a KdB export. Every fault of the file is thrown as a `CatalogImportError`. */
@@ -31,12 +33,13 @@ export async function parseCatalog(file: Buffer, academicYear: number): Promise<
   const headerIndex = rows.findIndex((row) => row.includes(CODE_HEADER));
   const header = rows[headerIndex] ?? DEFAULT_HEADER;
   const columns = findColumns(header);
+  const tableStartIndex = rows.findIndex((row) => countFilledCells(row) > MAX_TITLE_CELL_COUNT);
   const courseByCode = new Map<string, Course>();
   const skippedRowNumbers: number[] = [];
 
   for (const [index, row] of rows.entries()) {
     if (countColumns(row) === 0 || row[columns.code] === CODE_HEADER) continue;
-    if (!isCourseRow(row, columns, index < headerIndex)) {
+    if (index < tableStartIndex || !isCourseRow(row, columns, index < headerIndex)) {
       if (index > headerIndex) skippedRowNumbers.push(index + 1);
       continue;
     }
@@ -58,11 +61,15 @@ export async function parseCatalog(file: Buffer, academicYear: number): Promise<
   return { courses, unknownLabels: listUnknownLabels(courses), skippedRowNumbers };
 }
 
-/** Title, preamble and category rows are not courses, unless they start with a valid code. */
+/** Preamble and category rows are not courses, unless they start with a valid code. */
 function isCourseRow(row: string[], columns: CatalogColumns, isAboveHeader: boolean): boolean {
   const code = normalizeCode(row[columns.code] ?? '');
   if (CODE_PATTERN.test(code)) return true;
-  return !isAboveHeader && code !== '' && row.filter((cell) => cell !== '').length > 1;
+  return !isAboveHeader && code !== '' && countFilledCells(row) > 1;
+}
+
+function countFilledCells(row: string[]): number {
+  return row.filter((cell) => cell !== '').length;
 }
 
 /** Ignores trailing empty cells, which spreadsheets add. */
@@ -128,7 +135,7 @@ function normalizeCode(cell: string): string {
 function parseCredits(cell: string): number | null {
   const text = cell.normalize('NFKC');
   if (UNKNOWN_CREDITS_PATTERN.test(text)) return null;
-  if (CREDITS_PATTERN.test(text)) return Number(text);
+  if (CREDITS_PATTERN.test(text)) return Number(text.replace(',', '.'));
   throw new CatalogImportError(
     `expected a number such as 1.5 in 単位数, received "${cell.slice(0, 40)}".`,
   );

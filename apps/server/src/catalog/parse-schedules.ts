@@ -10,7 +10,7 @@ const TERMS_BY_NAME: Record<string, readonly Term[]> = {
   夏季休業中: ['summer_break'],
   春季休業中: ['spring_break'],
 };
-const TERM_TOKEN_PATTERN = /通年|[春秋]学期|[夏春]季休業中|[春秋][ABC]+/g;
+const TERM_TOKEN_PATTERN = /通年|[春秋]学期|[夏春]季休業中|[春秋][ABC]+/gi;
 
 const DAY_NAMES = '月火水木金土日';
 const WEEKLY_TOKEN_PATTERN =
@@ -67,7 +67,9 @@ function parseTermToken(token: string): readonly Term[] {
   const semester = token.startsWith('春') ? 'spring_' : 'fall_';
   return (
     TERMS_BY_NAME[token] ??
-    MODULES.filter((term) => term.startsWith(semester) && token.includes(term.slice(-1)))
+    MODULES.filter(
+      (term) => term.startsWith(semester) && token.toUpperCase().includes(term.slice(-1)),
+    )
   );
 }
 

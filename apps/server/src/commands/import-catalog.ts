@@ -1,16 +1,20 @@
 import { parseArgs } from 'node:util';
 
 import { importCatalogFile, type CatalogImportResult } from '../catalog/import-catalog.ts';
+import { formatList } from '../format-list.ts';
 import { runCommand } from './run-command.ts';
 
 const USAGE =
-  'Usage: npm run import:catalog -- <file> --academic-year <year> [--allow-mass-deletion]';
-const MAX_LISTED_VALUE_COUNT = 20;
+  'Usage: npm run import:catalog -- <file> --academic-year <year> [--allow-mass-deletion] [--allow-exam-deletion]';
 
 await runCommand(async (database) => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { 'academic-year': { type: 'string' }, 'allow-mass-deletion': { type: 'boolean' } },
+    options: {
+      'academic-year': { type: 'string' },
+      'allow-mass-deletion': { type: 'boolean' },
+      'allow-exam-deletion': { type: 'boolean' },
+    },
   });
   const [filePath] = positionals;
   const yearText = values['academic-year'];
@@ -23,6 +27,7 @@ await runCommand(async (database) => {
     filePath,
     academicYear: Number(yearText),
     allowMassDeletion: values['allow-mass-deletion'],
+    allowExamDeletion: values['allow-exam-deletion'],
   });
   return formatReport(result);
 });
@@ -42,9 +47,4 @@ function formatReport(result: CatalogImportResult): string {
     lines.push(`Skipped rows without a course code: ${formatList(result.skippedRowNumbers)}.`);
   }
   return lines.join('\n');
-}
-
-function formatList(values: (string | number)[]): string {
-  const list = values.slice(0, MAX_LISTED_VALUE_COUNT).join(', ');
-  return values.length > MAX_LISTED_VALUE_COUNT ? `${list}, … (${values.length} in total)` : list;
 }

@@ -3,6 +3,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { parseGtfsDate, parseGtfsTime } from '@campus/domain/bus/gtfs-values';
 import type { LocalDate } from '@campus/domain/time';
 
+import { findExceededCsvLimit } from '../../csv-limits.ts';
 import { GtfsError } from './gtfs-error.ts';
 
 export const TABLE_NAMES = [
@@ -87,6 +88,8 @@ export class GtfsRow {
 }
 
 function parseCsv(tableName: TableName, text: string): string[][] {
+  const exceededLimit = findExceededCsvLimit(text, ',');
+  if (exceededLimit) throw new GtfsError(`${tableName}.txt has over ${exceededLimit}.`);
   try {
     return parse(text, {
       bom: true,
