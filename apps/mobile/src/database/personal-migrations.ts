@@ -34,6 +34,11 @@ const VERSION_1 = [
     hue text not null,
     reminderOffsets text not null
   ) strict`,
+  `create table addedExams (
+    examId text primary key,
+    exam text not null,
+    status text not null
+  ) strict`,
   `create table assignments (
     id text primary key,
     source text not null,

@@ -3,6 +3,8 @@ import { planReminders } from '@campus/domain/reminders/plan-reminders';
 import type { AppContext } from '../data/app-context';
 import { readLeaveReminderSources } from '../data/commute/commute-trips';
 import { readDerivedSources } from './derived-sources';
+import { updateAddedExams } from './exams/update-added-exams';
+import { updateQuests } from './quests/update-quests';
 import { createReminderScheduler } from './reminders/reminder-scheduler';
 import { runLogged } from './run-logged';
 import { createSerialRunner } from './serial-runner';
@@ -13,6 +15,8 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
   const updateWidget = createWidgetUpdater(context.services.widget);
 
   async function applyDerivedState(): Promise<void> {
+    // A moved exam changes its event, from which the reminders and the widget are computed.
+    await runLogged(context, 'exams', () => updateAddedExams(context));
     const sources = await readDerivedSources(context);
     const { formatters, now } = sources;
     await runLogged(context, 'reminders', async () => {
@@ -21,6 +25,7 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
       await reminderScheduler.applyReminders(reminders, formatters, now);
     });
     await runLogged(context, 'widget', () => updateWidget(sources));
+    await runLogged(context, 'quests', () => updateQuests(context));
   }
 
   const refresh = createSerialRunner(() => runLogged(context, 'derived state', applyDerivedState));
@@ -34,8 +39,8 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
 const refreshByContext = new WeakMap<AppContext, () => Promise<void>>();
 
 /**
- * Brings reminders, the widget and quest progress up to date. After the first call, the same
- * happens by itself after each committed write.
+ * Brings added exams, reminders, the widget and quest progress up to date. After the first call,
+ * the same happens by itself after each committed write.
  */
 export function refreshDerivedState(context: AppContext): Promise<void> {
   const refresh = refreshByContext.get(context) ?? subscribeDerivedState(context);

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '../../features/shell/failure-screens';
+export { MoreScreen as default } from '../../features/more/more-screen';

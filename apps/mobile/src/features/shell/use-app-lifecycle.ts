@@ -6,6 +6,7 @@ import { useToday } from '../../data/device-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { runOpenJobs } from '../../jobs/open-jobs';
 import { runLogged } from '../../jobs/run-logged';
+import { useInAppNotices } from './use-in-app-notices';
 
 /** Connects the running app to the system: foreground, network, midnight and notification taps. */
 export function useAppLifecycle(): void {
@@ -13,6 +14,7 @@ export function useAppLifecycle(): void {
   const { device, network, notifications } = context.services;
   const { t } = useFormatters();
   const today = useToday();
+  useInAppNotices();
 
   useEffect(() => {
     void runLogged(context, 'notification channels', () =>

@@ -1,3 +1,47 @@
 import { defineText } from '../define-text';
 
-export const moreText = defineText({ en: {}, ja: {} });
+export const moreText = defineText({
+  en: {
+    title: 'More',
+    questPoints: 'Quest points',
+    nextQuest: 'Next: {{title}}',
+    viewQuests: 'View quests',
+    examsHint: 'Check dates and add reminders',
+    nextExam: 'Next: {{dateTime}}',
+    examCountdown_one: 'In {{count}} day',
+    examCountdown_other: 'In {{count}} days',
+    credits: 'Credits',
+    twinsHint: 'Registration and grades',
+    manaba: {
+      hint: 'Sync your assignments',
+      synced: 'Synced: {{dateTime}}',
+      notSynced: 'Not synced yet',
+      guestBadge: 'Not linked',
+      linkedBadge: 'Linked',
+      problemBadge: 'Sync issue',
+    },
+    settings: 'Settings',
+    settingsHint: 'Reminders, language and theme',
+  },
+  ja: {
+    title: 'その他',
+    questPoints: 'クエストポイント',
+    nextQuest: '次は: {{title}}',
+    viewQuests: 'クエストを見る',
+    examsHint: '日程をまとめて確認',
+    nextExam: '次は {{dateTime}}',
+    examCountdown_other: 'あと{{count}}日',
+    credits: '単位',
+    twinsHint: '履修登録と成績の確認',
+    manaba: {
+      hint: '課題を自動で取り込む',
+      synced: '{{dateTime}} に同期',
+      notSynced: 'まだ同期していません',
+      guestBadge: '未連携',
+      linkedBadge: '連携中',
+      problemBadge: '要確認',
+    },
+    settings: '設定',
+    settingsHint: '通知・言語・テーマ',
+  },
+});

@@ -1,3 +1,40 @@
 import { defineText } from '../define-text';
 
-export const questsText = defineText({ en: {}, ja: {} });
+export const questsText = defineText({
+  en: {
+    title: 'Quests',
+    yourPoints: 'Your points',
+    completedCount: '{{completedCount}} of {{totalCount}} quests completed',
+    noQuestsYet: 'Complete quests to earn points',
+    inProgress: 'In progress',
+    completed: 'Completed',
+    countingHint: 'Each course, event and assignment counts once. The bus counts once a day.',
+    progress: 'Progress',
+    allCompletedTitle: 'All quests completed!',
+    allCompletedHint: 'New quests will appear here.',
+    noneTitle: 'No quests yet',
+    noneHint: 'New quests will appear here.',
+    downloadFailedTitle: 'Couldn’t download quests',
+    downloadFailedHint: 'What you do still counts.\nCheck your connection and try again.',
+    completedToast: 'Quest completed: {{title}} (+{{points}})',
+    severalCompletedToast: '{{questCount}} quests completed (+{{points}})',
+  },
+  ja: {
+    title: 'クエスト',
+    yourPoints: 'ポイント',
+    completedCount: '{{totalCount}}個中 {{completedCount}}個クリア',
+    noQuestsYet: 'クリアしてためよう',
+    inProgress: '挑戦中',
+    completed: 'クリア済み',
+    countingHint: '同じ授業・予定・課題は1回だけ、\nバスは1日1回カウントされます。',
+    progress: '進み具合',
+    allCompletedTitle: 'ぜんぶクリア！',
+    allCompletedHint: '新しいクエストをお楽しみに。',
+    noneTitle: 'クエストは準備中です',
+    noneHint: '公開されるとここに並びます。',
+    downloadFailedTitle: '取得できませんでした',
+    downloadFailedHint: '進み具合は記録されています。\n通信状況を確認してください。',
+    completedToast: 'クエストクリア！ +{{points}}\n{{title}}',
+    severalCompletedToast: 'クエストを{{questCount}}個クリア！ +{{points}}',
+  },
+});

@@ -1,0 +1,21 @@
+import { getQuestProgress, type QuestProgress } from '@campus/domain/quests/quest-progress';
+import type { Instant } from '@campus/domain/time';
+import { useQuery } from '@tanstack/react-query';
+
+import { useAppContext } from '../app-context-hooks';
+import { combineQueries, type QueryView } from '../combine-queries';
+import { useQuestsQuery } from '../content/content-queries';
+import { readQuestRecords } from './quest-repository';
+
+/** `fetchedAt` is null until the quests have been downloaded. */
+export function useQuestProgressQuery(): QueryView<QuestProgress & { fetchedAt: Instant | null }> {
+  const { personalDatabase } = useAppContext();
+  const recordsQuery = useQuery({
+    queryKey: ['personal', 'questRecords'],
+    queryFn: () => readQuestRecords(personalDatabase),
+  });
+  return combineQueries(useQuestsQuery(), recordsQuery, ({ items, fetchedAt }, records) => ({
+    ...getQuestProgress(items, records),
+    fetchedAt,
+  }));
+}

@@ -1,0 +1,68 @@
+import type { Term } from '@campus/domain/calendar/term';
+import {
+  hasCoursesInModule,
+  listCoursesWithoutExam,
+  type ExamListing,
+} from '@campus/domain/exams/exam-list';
+import { router } from 'expo-router';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
+import SearchIcon from 'lucide-react-native/icons/search';
+
+import { useRefreshStatus } from '../../data/content/use-refresh-status';
+import type { CachedExamSources } from '../../data/exams/exam-hooks';
+import { useFormatters } from '../../i18n/i18n-provider';
+import { EmptyState } from '../../ui/empty-state';
+import { ListSkeleton } from '../../ui/skeleton';
+import { CoursesWithoutExam } from './courses-without-exam';
+import { ExamSection } from './exam-section';
+import { RefreshBanner } from './refresh-banner';
+import type { ExamSelection } from './use-exam-selection';
+
+type TermExamsProps = {
+  sources: CachedExamSources;
+  module: Term;
+  listings: ExamListing[];
+  selection: ExamSelection;
+};
+
+export function TermExams({ sources, module, listings, selection }: TermExamsProps) {
+  const { t, formatTerm } = useFormatters();
+  const { academicYear, fetchedAt } = sources;
+  const refreshStatus = useRefreshStatus(`exams:${academicYear}`);
+  const courses = listCoursesWithoutExam(sources, module);
+  const term = formatTerm(module);
+
+  if (listings.length === 0 && !hasCoursesInModule(sources, module)) {
+    return (
+      <EmptyState
+        icon={BookOpenIcon}
+        title={t('exams.noCoursesTitle', { term })}
+        hint={t('exams.noCoursesHint')}
+        action={{
+          label: t('exams.findCourses'),
+          icon: SearchIcon,
+          onPress: () => router.push('/course-search'),
+        }}
+      />
+    );
+  }
+  if (fetchedAt === null && refreshStatus.kind === 'refreshing') return <ListSkeleton />;
+
+  const emptyKey = courses.length > 0 ? 'nonePublished' : 'noneInTerm';
+  return (
+    <>
+      <RefreshBanner academicYear={academicYear} fetchedAt={fetchedAt} />
+      {listings.length > 0 && <ExamSection listings={listings} selection={selection} />}
+      {listings.length === 0 && fetchedAt !== null && (
+        <EmptyState
+          isCompact
+          icon={CalendarSearchIcon}
+          title={t(`exams.${emptyKey}Title`, { term })}
+          hint={t(`exams.${emptyKey}Hint`)}
+        />
+      )}
+      {courses.length > 0 && <CoursesWithoutExam courses={courses} />}
+    </>
+  );
+}
