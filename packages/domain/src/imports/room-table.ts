@@ -4,7 +4,7 @@ import { normalizeCourseCode } from './course-codes.ts';
 const CODE_HEADER = '科目番号';
 const ROOM_HEADER = '教室';
 
-export type RoomColumns = { codeIndex: number; roomIndex: number };
+type RoomColumns = { codeIndex: number; roomIndex: number };
 export type CourseRoom = { code: string; room: string };
 
 /** Returns null unless `row` is the header of the members' spreadsheet. */
@@ -16,10 +16,10 @@ export function findRoomColumns(row: readonly string[]): RoomColumns | null {
 }
 
 /** Returns null for a row without a code or a room, and for a repeated header. */
-export function parseRoomRow(row: readonly string[], columns: RoomColumns): CourseRoom | null {
-  const code = normalizeCourseCode(row[columns.codeIndex] ?? '');
+export function parseCourseRoom(codeText: string, roomText: string): CourseRoom | null {
+  const code = normalizeCourseCode(codeText);
   // A cell has one line for each of the course's schedules, which often repeat a room.
-  const lines = (row[columns.roomIndex] ?? '')
+  const lines = roomText
     .normalize('NFKC')
     .split(/[\r\n]+/)
     .map((line) => line.trim().replace(/\s+/g, ' '))

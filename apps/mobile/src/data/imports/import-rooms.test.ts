@@ -15,6 +15,7 @@ it('keeps the earlier rooms when a later file is refused', async () => {
     importRooms(context, {
       academicYear: 2026,
       file: buildPickedFile(buildWorkbook(rows)),
+      signal: new AbortController().signal,
       onProgress: () => {},
     });
   await importRows([

@@ -6,9 +6,10 @@ const HEADER = ['科目番号', '科目名', '教室'];
 const FIRST_ROW = ['GB40601', '情報理論', '3A204'];
 const SECOND_ROW = ['1120014', '演習', '自然B118'];
 const CLEAN_ROWS = [HEADER, FIRST_ROW, SECOND_ROW];
+const READ_OPTIONS = { signal: new AbortController().signal, onProgress: () => {} };
 
 function readBytes(bytes: Uint8Array) {
-  return readRoomFile(buildPickedFile(bytes), () => {});
+  return readRoomFile(buildPickedFile(bytes), READ_OPTIONS);
 }
 
 describe('readRoomFile', () => {
@@ -55,6 +56,58 @@ describe('readRoomFile', () => {
     });
   });
 
+  it('reads elements with a namespace prefix', async () => {
+    const workbook = packWorkbook(
+      '<x:row><x:c t="s"><x:v>0</x:v></x:c><x:c t="s"><x:v>1</x:v></x:c></x:row>' +
+        '<x:row><x:c><x:v>1120014</x:v></x:c><x:c t="str"><x:v>3A204</x:v></x:c></x:row>',
+      '<x:si><x:t>科目番号</x:t></x:si><x:si><x:t>教室</x:t></x:si>',
+    );
+
+    expect(await readBytes(workbook)).toEqual({
+      kind: 'ok',
+      rooms: new Map([['1120014', '3A204']]),
+    });
+  });
+
+  it('counts an empty shared string when it resolves an index', async () => {
+    const workbook = packWorkbook(
+      '<row><c t="s"><v>1</v></c><c t="s"><v>2</v></c></row>' +
+        '<row><c><v>1120014</v></c><c t="s"><v>3</v></c></row>',
+      '<si/><si><t>科目番号</t></si><si><t>教室</t></si><si><t>3A204</t></si>',
+    );
+
+    expect(await readBytes(workbook)).toEqual({
+      kind: 'ok',
+      rooms: new Map([['1120014', '3A204']]),
+    });
+  });
+
+  it('decodes an entity in a room', async () => {
+    const result = await readBytes(buildWorkbook([HEADER, ['GB40601', '', 'R&D棟']]));
+
+    expect(result).toEqual({ kind: 'ok', rooms: new Map([['GB40601', 'R&D棟']]) });
+  });
+
+  it('stops when the signal is aborted', async () => {
+    const controller = new AbortController();
+
+    const result = await readRoomFile(buildPickedFile(buildWorkbook(CLEAN_ROWS)), {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
+
+    expect(result).toEqual({ kind: 'canceled' });
+  });
+
+  it('reports a row of over 1,000,000 characters as unreadable', async () => {
+    const workbook = packWorkbook(`<row><c><v>${'1'.repeat(20_000_000)}</v></c></row>`);
+
+    expect(await readBytes(workbook)).toEqual({
+      kind: 'unreadable',
+      cause: 'a <row> element exceeds 1000000 characters',
+    });
+  });
+
   it('reports the public catalog, which has no room column', async () => {
     const result = await readBytes(buildWorkbook([['科目番号', '科目名'], FIRST_ROW]));
 
@@ -78,7 +131,7 @@ describe('readRoomFile', () => {
   it('refuses a file over 20 MB without reading it', async () => {
     const file = { name: 'kdb_ja.xlsx', sizeBytes: 20_000_001, readBytes: jest.fn() };
 
-    expect(await readRoomFile(file, () => {})).toEqual({ kind: 'too_large' });
+    expect(await readRoomFile(file, READ_OPTIONS)).toEqual({ kind: 'too_large' });
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
@@ -92,7 +145,10 @@ describe('readRoomFile', () => {
     const rows = Array.from({ length: 500 }, (_, index) => [`GB${10_000 + index}`, '', '3A204']);
     const onProgress = jest.fn();
 
-    await readRoomFile(buildPickedFile(buildWorkbook([HEADER, ...rows])), onProgress);
+    await readRoomFile(buildPickedFile(buildWorkbook([HEADER, ...rows])), {
+      ...READ_OPTIONS,
+      onProgress,
+    });
 
     expect(onProgress.mock.calls[0][0]).toBeLessThan(1);
     expect(onProgress).toHaveBeenLastCalledWith(1);

@@ -1,11 +1,20 @@
-import { findRoomColumns, parseRoomRow, type RoomColumns } from '@campus/domain/imports/room-table';
+import { findRoomColumns, parseCourseRoom } from '@campus/domain/imports/room-table';
 
 import type { PickedFile } from '../../platform/files/files';
-import { processInBatches } from '../batches';
-import { getCellTexts, readWorkbook, type WorkbookResult } from './read-workbook';
+import { yieldToEventLoop } from '../batches';
+import {
+  readWorkbook,
+  type ReadOptions,
+  type Workbook,
+  type WorkbookResult,
+} from './read-workbook';
+import { parseCellText, splitCells } from './xlsx-parts';
 
 export const MAX_ROOM_FILE_MEGABYTES = 20;
-const ROW_BATCH_SIZE = 200;
+const HEADER_SEARCH_ROW_COUNT = 50;
+const ROWS_PER_TASK = 50;
+// Inflating the file and parsing its rows take about the same time.
+const INFLATE_PROGRESS_SHARE = 0.5;
 
 export type RoomFileFailure =
   Exclude<WorkbookResult, { kind: 'ok' }> | { kind: 'no_room_column' } | { kind: 'no_rooms' };
@@ -13,31 +22,56 @@ export type RoomFileFailure =
 /** `rooms` maps a course code to its room. */
 export type RoomFileResult = { kind: 'ok'; rooms: Map<string, string> } | RoomFileFailure;
 
-/** Reads the members' spreadsheet. `onProgress` receives a fraction from 0 to 1. */
+/** Returns the rows below the worksheet's header, each with its columns. Null without a header. */
+function listRoomRows(rows: string[], sharedStrings: string[]) {
+  for (const [rowIndex, rowXml] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+    const texts = Array.from(splitCells(rowXml), (cell) => parseCellText(cell, sharedStrings));
+    const columns = findRoomColumns(texts);
+    if (columns) return rows.slice(rowIndex + 1).map((xml) => ({ xml, columns }));
+  }
+  return null;
+}
+
+async function readRooms(
+  { worksheets, sharedStrings }: Workbook,
+  { signal, onProgress }: ReadOptions,
+): Promise<RoomFileResult> {
+  const rowsByWorksheet = worksheets.map((rows) => listRoomRows(rows, sharedStrings));
+  if (rowsByWorksheet.every((rows) => rows === null)) return { kind: 'no_room_column' };
+
+  const rows = rowsByWorksheet.flatMap((worksheetRows) => worksheetRows ?? []);
+  const rooms = new Map<string, string>();
+  for (let start = 0; start < rows.length; start += ROWS_PER_TASK) {
+    const batch = rows.slice(start, start + ROWS_PER_TASK);
+    for (const { xml, columns } of batch) {
+      const cells = splitCells(xml);
+      const courseRoom = parseCourseRoom(
+        parseCellText(cells[columns.codeIndex], sharedStrings),
+        parseCellText(cells[columns.roomIndex], sharedStrings),
+      );
+      if (courseRoom) rooms.set(courseRoom.code, courseRoom.room);
+    }
+    onProgress((start + batch.length) / rows.length);
+    await yieldToEventLoop();
+    if (signal.aborted) return { kind: 'canceled' };
+  }
+  return rooms.size === 0 ? { kind: 'no_rooms' } : { kind: 'ok', rooms };
+}
+
+/** Reads the members' spreadsheet. */
 export async function readRoomFile(
   file: PickedFile,
-  onProgress: (progress: number) => void,
+  { signal, onProgress }: ReadOptions,
 ): Promise<RoomFileResult> {
   if (file.sizeBytes > MAX_ROOM_FILE_MEGABYTES * 1_000_000) return { kind: 'too_large' };
-  const result = await readWorkbook(await file.readBytes(), onProgress);
+  const result = await readWorkbook(await file.readBytes(), {
+    signal,
+    onProgress: (progress) => onProgress(progress * INFLATE_PROGRESS_SHARE),
+  });
   if (result.kind !== 'ok') return result;
-
-  const rooms = new Map<string, string>();
-  let hasHeader = false;
-  for (const rows of result.workbook.worksheets) {
-    let columns: RoomColumns | null = null;
-    await processInBatches(rows, ROW_BATCH_SIZE, (batch) => {
-      for (const row of batch) {
-        const cells = getCellTexts(result.workbook, row);
-        const courseRoom = columns && parseRoomRow(cells, columns);
-        if (courseRoom) rooms.set(courseRoom.code, courseRoom.room);
-        columns ??= findRoomColumns(cells);
-      }
-    });
-    hasHeader ||= columns !== null;
-  }
-
-  if (!hasHeader) return { kind: 'no_room_column' };
-  if (rooms.size === 0) return { kind: 'no_rooms' };
-  return { kind: 'ok', rooms };
+  return readRooms(result.workbook, {
+    signal,
+    onProgress: (progress) =>
+      onProgress(INFLATE_PROGRESS_SHARE + progress * (1 - INFLATE_PROGRESS_SHARE)),
+  });
 }

@@ -1,42 +1,40 @@
 import { DecodeUTF8, Unzip, UnzipInflate, type UnzipFile } from 'fflate';
-import type { Parser } from 'htmlparser2';
 
 import { getErrorMessage } from '../../platform/logger/logger';
 import { yieldToEventLoop } from '../batches';
-import { createSharedStringsParser, createWorksheetParser, type Row } from './xlsx-parts';
+import { createElementSplitter, type ElementSplitter } from './xlsx-parts';
 
 // The 2026 catalog is 2.5 MB, and 16 MB of XML once inflated.
 const MAX_INFLATED_BYTES = 100_000_000;
 const MAX_ROW_COUNT = 200_000;
-const COMPRESSED_BYTES_PER_TASK = 2048;
+const MAX_SHARED_STRING_COUNT = 1_000_000;
+const COMPRESSED_BYTES_PER_TASK = 8192;
 const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
-const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 
-export type Workbook = { worksheets: Row[][]; sharedStrings: string[] };
+/** Each row and shared string is unparsed XML, so that only the cells in use cost a parse. */
+export type Workbook = { worksheets: string[][]; sharedStrings: string[] };
 
 export type WorkbookResult =
   | { kind: 'ok'; workbook: Workbook }
+  | { kind: 'canceled' }
   | { kind: 'too_large' }
   | { kind: 'unreadable'; cause: string };
 
-export function getCellTexts({ sharedStrings }: Workbook, row: Row): string[] {
-  return Array.from(row, (cell) => (typeof cell === 'number' ? sharedStrings[cell] : cell) ?? '');
-}
+/** `onProgress` receives a fraction from 0 to 1. */
+export type ReadOptions = { signal: AbortSignal; onProgress: (progress: number) => void };
 
-/**
- * Reads an XLSX file a slice at a time, since Hermes has no worker to move the work to.
- * `onProgress` receives the fraction of `bytes` that is read.
- */
+/** Reads an XLSX file a slice at a time, since Hermes has no worker to move the work to. */
 export async function readWorkbook(
   bytes: Uint8Array,
-  onProgress: (progress: number) => void,
+  { signal, onProgress }: ReadOptions,
 ): Promise<WorkbookResult> {
   const workbook: Workbook = { worksheets: [], sharedStrings: [] };
   let inflatedBytes = 0;
   let rowCount = 0;
 
-  function parsePart(file: UnzipFile, parser: Parser) {
-    const decoder = new DecodeUTF8((text) => parser.write(text));
+  function readPart(file: UnzipFile, splitElements: ElementSplitter) {
+    const decoder = new DecodeUTF8(splitElements);
     file.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
       inflatedBytes += chunk.length;
@@ -47,29 +45,33 @@ export async function readWorkbook(
 
   const archive = new Unzip((file) => {
     if (file.name === SHARED_STRINGS_PATH) {
-      const parser = createSharedStringsParser((text) => workbook.sharedStrings.push(text));
-      parsePart(file, parser);
-    } else if (WORKSHEET_PATH.test(file.name)) {
-      const rows: Row[] = [];
+      const addSharedString = (xml: string) => workbook.sharedStrings.push(xml);
+      readPart(file, createElementSplitter('si', addSharedString));
+    } else if (WORKSHEET_PATH_PATTERN.test(file.name)) {
+      const rows: string[] = [];
       workbook.worksheets.push(rows);
-      const parser = createWorksheetParser((row) => {
-        rows.push(row);
+      const addRow = (xml: string) => {
+        rows.push(xml);
         rowCount += 1;
-      });
-      parsePart(file, parser);
+      };
+      readPart(file, createElementSplitter('row', addRow));
     }
   });
   archive.register(UnzipInflate);
 
   for (let start = 0; start < bytes.length; start += COMPRESSED_BYTES_PER_TASK) {
+    if (signal.aborted) return { kind: 'canceled' };
     const end = Math.min(start + COMPRESSED_BYTES_PER_TASK, bytes.length);
     try {
       archive.push(bytes.subarray(start, end), end === bytes.length);
     } catch (error) {
       return { kind: 'unreadable', cause: getErrorMessage(error) };
     }
-    if (inflatedBytes > MAX_INFLATED_BYTES || rowCount > MAX_ROW_COUNT)
-      return { kind: 'too_large' };
+    const isTooLarge =
+      inflatedBytes > MAX_INFLATED_BYTES ||
+      rowCount > MAX_ROW_COUNT ||
+      workbook.sharedStrings.length > MAX_SHARED_STRING_COUNT;
+    if (isTooLarge) return { kind: 'too_large' };
     onProgress(end / bytes.length);
     await yieldToEventLoop();
   }

@@ -2,20 +2,52 @@ import { Parser } from 'htmlparser2';
 
 // The catalog has 19 columns. Ignoring distant ones bounds the memory of a row.
 const MAX_COLUMN_COUNT = 64;
+const MAX_ELEMENT_LENGTH = 1_000_000;
 
-/** A number is an index into the workbook's shared strings, which can follow the worksheet. */
-export type Cell = string | number;
-/** An empty cell is a hole. */
-export type Row = (Cell | undefined)[];
-
-type ElementHandlers = {
-  onOpen?: (name: string, attributes: Record<string, string>) => void;
-  /** `text` is the value text that was read since the previous `textOwner` element opened. */
-  onClose: (name: string, text: string) => void;
+const START_TAG_PATTERNS = {
+  row: /(?=<(?:\w+:)?row[\s/>])/,
+  si: /(?=<(?:\w+:)?si[\s/>])/,
+  c: /(?=<(?:\w+:)?c[\s/>])/,
 };
+const COLUMN_LETTERS_PATTERN = /^[^>]*\sr=["']([A-Z]+)/;
+const SHARED_STRING_TYPE_PATTERN = /^[^>]*\st=["']s["']/;
 
-function removeNamespacePrefix(name: string): string {
-  return name.slice(name.indexOf(':') + 1);
+export type ElementSplitter = (xmlChunk: string, isFinal: boolean) => void;
+
+/** Passes the unparsed XML of each `name` element to `onElement` as the chunks arrive. */
+export function createElementSplitter(
+  name: 'row' | 'si',
+  onElement: (xml: string) => void,
+): ElementSplitter {
+  const pattern = START_TAG_PATTERNS[name];
+  let pendingXml = '';
+  return (xmlChunk, isFinal) => {
+    const fragments = (pendingXml + xmlChunk).split(pattern);
+    pendingXml = isFinal ? '' : (fragments.pop() ?? '');
+    if (pendingXml.length > MAX_ELEMENT_LENGTH) {
+      throw new Error(`a <${name}> element exceeds ${MAX_ELEMENT_LENGTH} characters`);
+    }
+    fragments.filter((fragment) => pattern.test(fragment)).forEach(onElement);
+  };
+}
+
+/** Returns the zero-based index of a column such as `AB`. */
+function getColumnIndex(letters: string): number {
+  let columnNumber = 0;
+  for (const letter of letters) columnNumber = columnNumber * 26 + letter.charCodeAt(0) - 64;
+  return columnNumber - 1;
+}
+
+/** Returns the XML of each cell by column index. An absent cell is a hole. */
+export function splitCells(rowXml: string): (string | undefined)[] {
+  const cells: (string | undefined)[] = [];
+  for (const cellXml of rowXml.split(START_TAG_PATTERNS.c).slice(1)) {
+    const letters = COLUMN_LETTERS_PATTERN.exec(cellXml)?.[1];
+    const columnIndex = letters === undefined ? cells.length : getColumnIndex(letters);
+    if (columnIndex >= MAX_COLUMN_COUNT) break;
+    cells[columnIndex] = cellXml;
+  }
+  return cells;
 }
 
 /** OOXML writes a control character, such as a carriage return, as `_x000D_`. */
@@ -23,68 +55,33 @@ function decodeEscapes(text: string): string {
   return text.replace(/_x([0-9A-F]{4})_/g, (_match, hex) => String.fromCharCode(parseInt(hex, 16)));
 }
 
-function createPartParser(textOwner: 'si' | 'c', { onOpen, onClose }: ElementHandlers): Parser {
+function removeNamespacePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/** Returns the text of a `<c>` or `<si>` element. */
+function parseValue(elementXml: string): string {
+  const openNames: string[] = [];
   let text = '';
-  let isInValue = false;
-  // Japanese Excel stores the reading that was typed for a cell in an <rPh> element.
-  let isInPhoneticRun = false;
-  return new Parser(
+  new Parser(
     {
-      onopentag(qualifiedName, attributes) {
-        const name = removeNamespacePrefix(qualifiedName);
-        if (name === textOwner) text = '';
-        if (name === 'rPh') isInPhoneticRun = true;
-        isInValue = (name === 't' || name === 'v') && !isInPhoneticRun;
-        onOpen?.(name, attributes);
-      },
+      onopentagname: (name) => openNames.push(removeNamespacePrefix(name)),
+      onclosetag: () => openNames.pop(),
       ontext(chunk) {
-        if (isInValue) text += chunk;
-      },
-      onclosetag(qualifiedName) {
-        const name = removeNamespacePrefix(qualifiedName);
-        if (name === 'rPh') isInPhoneticRun = false;
-        isInValue = false;
-        onClose(name, text);
+        const isValue = openNames.includes('t') || openNames.includes('v');
+        // Japanese Excel stores the reading that was typed for a cell in an <rPh> element.
+        if (isValue && !openNames.includes('rPh')) text += chunk;
       },
     },
     { xmlMode: true },
-  );
+  ).end(elementXml);
+  return decodeEscapes(text);
 }
 
-/** Returns the zero-based column of a cell reference such as `AB12`. */
-function getColumnIndex(cellReference: string): number {
-  const letters = cellReference.replace(/\d+$/, '');
-  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
-}
-
-export function createSharedStringsParser(onString: (text: string) => void): Parser {
-  return createPartParser('si', {
-    onClose(name, text) {
-      if (name === 'si') onString(decodeEscapes(text));
-    },
-  });
-}
-
-export function createWorksheetParser(onRow: (row: Row) => void): Parser {
-  let row: Row = [];
-  let columnIndex = -1;
-  let isSharedString = false;
-  return createPartParser('c', {
-    onOpen(name, attributes) {
-      if (name === 'row') {
-        row = [];
-        columnIndex = -1;
-      } else if (name === 'c') {
-        columnIndex = attributes.r ? getColumnIndex(attributes.r) : columnIndex + 1;
-        isSharedString = attributes.t === 's';
-      }
-    },
-    onClose(name, text) {
-      if (name === 'c' && text !== '' && columnIndex < MAX_COLUMN_COUNT) {
-        row[columnIndex] = isSharedString ? Number(text) : decodeEscapes(text);
-      } else if (name === 'row' && row.length > 0) {
-        onRow(row);
-      }
-    },
-  });
+/** `sharedStrings` has the XML of each `<si>` element. An absent cell is an empty string. */
+export function parseCellText(cellXml: string | undefined, sharedStrings: string[]): string {
+  if (cellXml === undefined) return '';
+  const value = parseValue(cellXml);
+  const isSharedString = value !== '' && SHARED_STRING_TYPE_PATTERN.test(cellXml);
+  return isSharedString ? parseValue(sharedStrings[Number(value)] ?? '') : value;
 }

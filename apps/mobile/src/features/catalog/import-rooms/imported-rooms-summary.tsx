@@ -1,5 +1,6 @@
 import { getRoom } from '@campus/domain/courses/registration';
 import CheckIcon from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
 
 import { useRegistrations } from '../../../data/registrations/registration-hooks';
 import { useFormatters } from '../../../i18n/i18n-provider';
@@ -19,13 +20,15 @@ export function ImportedRoomsSummary({ academicYear, roomCount }: ImportedRoomsS
 
   return (
     <>
-      <EmptyState
-        isCompact
-        icon={CheckIcon}
-        tint="success"
-        title={t('imports.rooms.done', { count: roomCount })}
-        hint={t('imports.rooms.doneHint')}
-      />
+      <View style={registrations.length === 0 && styles.centered}>
+        <EmptyState
+          isCompact
+          icon={CheckIcon}
+          tint="success"
+          title={t('imports.rooms.done', { count: roomCount })}
+          hint={t('imports.rooms.doneHint')}
+        />
+      </View>
       {registrations.length > 0 && (
         <Section title={t('imports.rooms.yourCourses')}>
           <ListGroup>
@@ -44,3 +47,5 @@ export function ImportedRoomsSummary({ academicYear, roomCount }: ImportedRoomsS
     </>
   );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1 } });
