@@ -30,6 +30,8 @@ export const states: ScreenStates = {
   linked: { route, lmsLinked: true },
   'linked-offline': { route, lmsLinked: true, isOnline: false },
   suspended: createLinkedState('consent_required'),
+  loading: { route, statementFault: { pattern: 'from "lmsLink"', fault: 'hang' } },
+  failure: { route, statementFault: { pattern: 'from "lmsLink"', fault: 'fail' } },
   relink: createLinkedState('auth_failed'),
   'unlink-prompt': { route, lmsLinked: true, steps: ({ tap }) => tap('連携を解除', 'Unlink') },
 };

@@ -1,5 +1,5 @@
 import { LMS_USER_ID_PATTERN, normalizeLmsUserId } from '@campus/domain/lms/lms-user-id';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function CredentialsForm(props: CredentialsFormProps) {
   const { initialUserId, submitLabel, isSubmitting, onSubmit, banner } = props;
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: yupResolver(CREDENTIALS_SCHEMA),
+    resolver: standardSchemaResolver(CREDENTIALS_SCHEMA),
     values: { userId: initialUserId, password: '' },
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,5 +1,5 @@
 import type { LmsResult } from '@campus/domain/lms/lms-result';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_LMS_CREDENTIALS } from '../../../test/fakes/fake-lms-source';
 import { buildLmsItem, seedLinkedContext } from '../../../test/lms-seed';
@@ -66,8 +66,13 @@ describe('for a guest', () => {
 
   it('signs in once for a double tap', async () => {
     const unblockResponses = services.lms.blockResponses();
-    await submitCredentials({ ...FAKE_LMS_CREDENTIALS, password: 'wrong' });
-    await pressButton('Link account');
+    await fireEvent.changeText(await screen.findByLabelText('UTID or UTID-NAME'), 's2610001');
+    await fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
+    const button = screen.getByRole('button', { name: 'Link account' });
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
     unblockResponses();
     await screen.findByText('Wrong ID or password');
     expect(services.lms.getCallCount()).toBe(1);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppMutation, useServices } from '../../data/app-context-hooks';
@@ -21,9 +22,18 @@ export function useLinkAccount(): LinkAccountAction {
   const { device } = useServices();
   const promptForConsent = useConsentPrompt();
   const mutation = useAppMutation(linkLmsAccount);
+  // `isPending` renders too late to stop a double tap from posting a wrong password twice.
+  const isSendingRef = useRef(false);
 
   function sendRequest(request: LinkRequest): void {
-    mutation.mutate(request, { onSuccess: (outcome) => void handleOutcome(outcome, request) });
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
+    mutation.mutate(request, {
+      onSuccess: (outcome) => void handleOutcome(outcome, request),
+      onSettled: () => {
+        isSendingRef.current = false;
+      },
+    });
   }
 
   async function handleOutcome(outcome: LmsOutcome, request: LinkRequest): Promise<void> {
