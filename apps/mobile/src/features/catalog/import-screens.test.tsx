@@ -71,6 +71,16 @@ describe('course import', () => {
     await waitForRegisteredCodes(context, ['FG20204']);
   });
 
+  it('keeps a selected replacement when another file is added', async () => {
+    const { chooseFile, user } = await openImport('/import-courses');
+    await chooseFile('FG20204');
+    await user.press(await screen.findByRole('checkbox', { name: /Exercises/ }));
+
+    await chooseFile('EB00001', 'Add another module’s file');
+
+    expect(await screen.findByRole('button', { name: 'Add 2 courses' })).toBeVisible();
+  });
+
   it('undoes a whole import', async () => {
     const { chooseFile, pressButton, context, user } = await openImport('/import-courses');
     await chooseFile('EB00001\nFG20204\n');

@@ -5,6 +5,7 @@ import TimerIcon from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toggleValue } from '../../shared/toggle-value';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { Chip, ChipRow, ChipWrap } from '../../ui/chip';
@@ -24,10 +25,6 @@ type FilterBarProps = {
   resultCount: number;
   onChange: (filters: RestaurantFilters) => void;
 };
-
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
 
 export function FilterBar({ filters, resultCount, onChange }: FilterBarProps) {
   const { t } = useTranslation();

@@ -48,7 +48,7 @@ export function LunchBanner({ lunchBreak }: { lunchBreak: LunchBreakResult }) {
               ? t('restaurants.lunch.unknownRoom', { course, room })
               : t('restaurants.lunch.noRoom', { course })
           }
-          onPress={() => router.push(getCoursePath(registration.courseId))}
+          onPress={() => router.navigate(getCoursePath(registration.courseId))}
         />
       );
     }

@@ -1,6 +1,6 @@
 import type { Course } from '@campus/domain/courses/course';
 import type { CourseImportPlan, ImportConflict } from '@campus/domain/imports/course-import-plan';
-import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import CheckIcon from 'lucide-react-native/icons/check';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
@@ -72,7 +72,7 @@ export function ImportPlanSections(props: ImportPlanSectionsProps) {
 type CourseSectionProps = { title: string; courses: Course[]; isNew?: boolean };
 
 function CourseSection({ title, courses, isNew = false }: CourseSectionProps) {
-  const { t, formatCourseTitle, formatSchedules, joinParts } = useFormatters();
+  const { formatCourseTitle, formatSchedules, joinParts } = useFormatters();
   if (courses.length === 0) return null;
   return (
     <Section title={title} detail={String(courses.length)}>
@@ -84,11 +84,11 @@ function CourseSection({ title, courses, isNew = false }: CourseSectionProps) {
             title={formatCourseTitle(course)}
             subtitle={joinParts([course.code, formatSchedules(course.schedules)])}
             trailing={
-              isNew ? (
-                <Badge label={t('catalog.conflict.add')} tint="success" />
-              ) : (
-                <Icon icon={CircleCheckIcon} color="textSecondary" />
-              )
+              <Icon
+                icon={CheckIcon}
+                color={isNew ? 'success' : 'textSecondary'}
+                strokeWidth={2.4}
+              />
             }
           />
         ))}

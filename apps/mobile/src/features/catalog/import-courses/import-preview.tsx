@@ -2,7 +2,6 @@ import type { Course } from '@campus/domain/courses/course';
 import { planCourseImport } from '@campus/domain/imports/course-import-plan';
 import FilePlusIcon from 'lucide-react-native/icons/file-plus';
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
-import { useState } from 'react';
 
 import { useRegistrations } from '../../../data/registrations/registration-hooks';
 import { useFormatters } from '../../../i18n/i18n-provider';
@@ -20,13 +19,15 @@ type ImportPreviewProps = {
   courseCodes: CourseCodes;
   /** The catalog's courses among `courseCodes`. */
   courses: Course[];
+  replacingIds: string[];
+  onToggleReplace: (courseId: string) => void;
 };
 
-export function ImportPreview({ academicYear, courseCodes, courses }: ImportPreviewProps) {
+export function ImportPreview(props: ImportPreviewProps) {
+  const { academicYear, courseCodes, courses, replacingIds, onToggleReplace } = props;
   const { t } = useFormatters();
   const { codes, error, addFile, clear } = courseCodes;
   const { submit, isSubmitting } = useImportCourses();
-  const [replacingIds, setReplacingIds] = useState<string[]>([]);
   const registrations = useRegistrations().filter(
     ({ course }) => course.academicYear === academicYear,
   );
@@ -36,12 +37,6 @@ export function ImportPreview({ academicYear, courseCodes, courses }: ImportPrev
     .map(({ course }) => course)
     .filter(({ id }) => replacingIds.includes(id));
   const count = plan.matched.length + replacingCourses.length;
-
-  function toggleReplace(courseId: string) {
-    setReplacingIds((ids) =>
-      ids.includes(courseId) ? ids.filter((id) => id !== courseId) : [...ids, courseId],
-    );
-  }
 
   const footer = (
     <>
@@ -73,7 +68,7 @@ export function ImportPreview({ academicYear, courseCodes, courses }: ImportPrev
         academicYear={academicYear}
         plan={plan}
         replacingIds={replacingIds}
-        onToggleReplace={toggleReplace}
+        onToggleReplace={onToggleReplace}
       />
       <Button
         variant="plain"

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 
 import { useAppMutation } from '../../../data/app-context-hooks';
 import { importCourses, type CourseImport } from '../../../data/imports/import-courses';
@@ -15,9 +16,16 @@ export function useImportCourses(): ImportCourses {
   const { playHaptic } = useUiServices();
   const { mutate: swap } = useAppMutation(swapRegistrations);
   const { mutate, isPending, isSuccess } = useAppMutation(importCourses);
+  // A second import would report no replaced course, and undo would then not restore it.
+  const isSubmittingRef = useRef(false);
 
   function submit(courseImport: CourseImport) {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
     mutate(courseImport, {
+      onError() {
+        isSubmittingRef.current = false;
+      },
       onSuccess({ addedIds, removedIds }) {
         playHaptic('success');
         router.dismissTo('/');

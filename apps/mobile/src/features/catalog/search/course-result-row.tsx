@@ -32,7 +32,7 @@ export function CourseResultRow({ course, onAdd }: CourseResultRowProps) {
     <View style={styles.row}>
       <Pressable
         feedback="dim"
-        onPress={() => router.push(getCoursePath(course.id))}
+        onPress={() => router.navigate(getCoursePath(course.id))}
         style={styles.details}
       >
         <CourseResultText course={course} />

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import { useDeferredValue, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useSelectedTerm } from '../../../data/calendar/calendar-hooks';
 import { useFormatters } from '../../../i18n/i18n-provider';
@@ -65,8 +65,7 @@ export function CourseSearchScreen() {
         academicYear={academicYear}
         renderPlaceholder={(placeholder) => (
           <SearchPage>
-            {/* The wrapper keeps the message at the top, clear of the keyboard. */}
-            <View>{placeholder}</View>
+            {placeholder}
             <CreateCourseButton />
           </SearchPage>
         )}

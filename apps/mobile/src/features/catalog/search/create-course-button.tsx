@@ -12,7 +12,7 @@ export function CreateCourseButton() {
       size="medium"
       icon={PencilLineIcon}
       label={t('catalog.start.create')}
-      onPress={() => router.push('/course-editor')}
+      onPress={() => router.navigate('/course-editor')}
     />
   );
 }

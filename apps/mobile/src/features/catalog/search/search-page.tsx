@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
 
-/** The scrolling area of each search state that has no result list. */
+/** The scrolling area of each state without a result list. Content stays above the keyboard. */
 export function SearchPage({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
@@ -19,4 +19,4 @@ export function SearchPage({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: SCREEN_MARGIN } });

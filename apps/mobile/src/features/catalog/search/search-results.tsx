@@ -1,5 +1,4 @@
 import SearchXIcon from 'lucide-react-native/icons/search-x';
-import { View } from 'react-native';
 
 import { useCourseSearchQuery } from '../../../data/catalog/catalog-queries';
 import type { Catalog } from '../../../data/catalog/catalog-repository';
@@ -59,18 +58,15 @@ export function SearchResults({ catalog, text, filters, onChangeFilters }: Searc
   return (
     <SearchPage>
       <CatalogStatus catalog={catalog} title={t('catalog.resultCount', { count: 0 })} />
-      {/* The wrapper keeps the message at the top, clear of the keyboard. */}
-      <View>
-        <EmptyState
-          isCompact
-          icon={SearchXIcon}
-          title={t('catalog.noMatch.title')}
-          hint={t(isFiltered ? 'catalog.noMatch.filteredHint' : 'catalog.noMatch.hint')}
-          action={isFiltered ? clearAction : undefined}
-        >
-          <CreateCourseButton />
-        </EmptyState>
-      </View>
+      <EmptyState
+        isCompact
+        icon={SearchXIcon}
+        title={t('catalog.noMatch.title')}
+        hint={t(isFiltered ? 'catalog.noMatch.filteredHint' : 'catalog.noMatch.hint')}
+        action={isFiltered ? clearAction : undefined}
+      >
+        <CreateCourseButton />
+      </EmptyState>
     </SearchPage>
   );
 }

@@ -43,14 +43,14 @@ export function SearchStart({ catalog, term, onBrowse }: SearchStartProps) {
           isTitleBold
           title={t('catalog.start.create')}
           subtitle={t('catalog.start.createHint')}
-          onPress={() => router.push('/course-editor')}
+          onPress={() => router.navigate('/course-editor')}
         />
         <ListRow
           leading={<IconTile icon={DoorOpenIcon} tint="green" />}
           isTitleBold
           title={t('catalog.start.importRooms')}
           subtitle={t('catalog.start.importRoomsHint')}
-          onPress={() => router.push('/import-rooms')}
+          onPress={() => router.navigate('/import-rooms')}
         />
       </ListGroup>
     </SearchPage>

@@ -1,4 +1,5 @@
 import { useFormatters } from '../../../i18n/i18n-provider';
+import { toggleValue } from '../../../shared/toggle-value';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Chip, ChipWrap } from '../../../ui/chip';
@@ -17,10 +18,8 @@ type SlotFilterSheetProps = SlotFilter & {
   onChange: (changes: Partial<SlotFilter>) => void;
 };
 
-function toggleValue(values: number[], value: number): number[] {
-  return values.includes(value)
-    ? values.filter((other) => other !== value)
-    : [...values, value].sort((left, right) => left - right);
+function toggleAndSort(values: number[], value: number): number[] {
+  return toggleValue(values, value).sort((left, right) => left - right);
 }
 
 export function SlotFilterSheet({
@@ -55,7 +54,7 @@ export function SlotFilterSheet({
               label={formatWeekday(day)}
               accessibilityLabel={formatWeekday(day, 'long')}
               isSelected={days.includes(day)}
-              onPress={() => onChange({ days: toggleValue(days, day) })}
+              onPress={() => onChange({ days: toggleAndSort(days, day) })}
             />
           ))}
         </ChipWrap>
@@ -68,7 +67,7 @@ export function SlotFilterSheet({
               label={String(period)}
               accessibilityLabel={formatPeriods({ firstPeriod: period, lastPeriod: period })}
               isSelected={periods.includes(period)}
-              onPress={() => onChange({ periods: toggleValue(periods, period) })}
+              onPress={() => onChange({ periods: toggleAndSort(periods, period) })}
             />
           ))}
         </ChipWrap>
