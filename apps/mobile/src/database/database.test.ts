@@ -2,8 +2,11 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { sql } from 'kysely';
+
 import { createNodeSqlDriver } from '../../test/fakes/node-sql-driver';
 import { openCacheConnection } from './cache-connection';
+import { createKysely } from './kysely';
 import { openMigratedConnection } from './migrate';
 import { PERSONAL_MIGRATIONS } from './personal-migrations';
 
@@ -73,6 +76,44 @@ it('rebuilds a cache.db whose data pages are damaged', async () => {
     logger,
   );
   await expect(connection.executeSql('select * from documents', [])).rejects.toThrow('malformed');
+
+  expect(await connection.executeSql('select * from documents', [])).toEqual([]);
+});
+
+it('reports a full disk after SQLite has rolled the transaction back by itself', async () => {
+  const migrations = [['create table notes (text)']];
+  const connection = await openMigratedConnection(createNodeSqlDriver(), 'personal.db', migrations);
+  await connection.executeSql('pragma max_page_count = 2', []);
+
+  const write = createKysely(connection)
+    .transaction()
+    .execute((transaction) =>
+      sql`insert into notes values (zeroblob(100000))`.execute(transaction),
+    );
+
+  await expect(write).rejects.toThrow('database or disk is full');
+});
+
+it('reports the corruption that ends a transaction on cache.db', async () => {
+  const driver = createNodeSqlDriver();
+  const database = createKysely(await openCacheConnection(driver, logger));
+  driver.setFault(({ statement }) =>
+    statement === 'delete from documents' ? new Error('database disk image is malformed') : null,
+  );
+
+  const write = database
+    .transaction()
+    .execute((transaction) => sql`delete from documents`.execute(transaction));
+
+  await expect(write).rejects.toThrow('malformed');
+});
+
+it('opens cache.db at a later statement when the disk was full at launch', async () => {
+  const driver = createNodeSqlDriver();
+  driver.setFault(() => new Error('database or disk is full'));
+  const connection = await openCacheConnection(driver, logger);
+
+  driver.setFault(null);
 
   expect(await connection.executeSql('select * from documents', [])).toEqual([]);
 });

@@ -27,8 +27,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
       queryClient.fetchQuery(settingsOptions),
       queryClient.fetchQuery(getRegistrationsQueryOptions(context)),
       queryClient.fetchQuery(getEventsQueryOptions(context)),
-      // A read that finds cache.db corrupt rebuilds it, so the retry succeeds.
-      queryClient.fetchQuery({ ...getCalendarsQueryOptions(context), retry: 1, retryDelay: 0 }),
+      queryClient.fetchQuery(getCalendarsQueryOptions(context)),
     ]);
     return { kind: 'ready', context, queryClient };
   } catch (error) {
