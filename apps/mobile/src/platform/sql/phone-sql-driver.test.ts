@@ -29,9 +29,17 @@ it('opens cache.db outside device backups', async () => {
   expect(jest.mocked(open).mock.calls).toStrictEqual([[EXPECTED_CACHE_OPTIONS]]);
 });
 
+it('keeps temporary data in memory', async () => {
+  await phoneSqlDriver.openDatabase('cache.db');
+
+  expect(mockDatabase.execute.mock.calls).toEqual([['pragma temp_store = memory']]);
+});
+
 it('returns the rows of a statement with bound parameters', async () => {
-  mockDatabase.execute.mockImplementation(async (_statement, [value]) => ({ rows: [{ value }] }));
   const connection = await phoneSqlDriver.openDatabase('personal.db');
+  mockDatabase.execute.mockImplementationOnce(async (_statement, [value]) => ({
+    rows: [{ value }],
+  }));
 
   expect(await connection.executeSql('select ? as value', ['情報'])).toEqual([{ value: '情報' }]);
 });

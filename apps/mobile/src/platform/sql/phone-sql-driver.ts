@@ -15,6 +15,8 @@ function openNativeDatabase(name: DatabaseName): DB {
 export const phoneSqlDriver: SqlDriver = {
   openDatabase: async (name) => {
     const database = openNativeDatabase(name);
+    // Older Android versions give SQLite no directory for the temporary files of large statements.
+    await database.execute('pragma temp_store = memory');
     return {
       executeSql: async (statement, parameters) => {
         const { rows } = await database.execute(statement, [...parameters]);
