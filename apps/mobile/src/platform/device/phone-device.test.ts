@@ -30,6 +30,16 @@ it('does not report a system dialog as leaving the foreground', () => {
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
+it('does not report a closed system dialog as returning to the foreground', () => {
+  const listener = jest.fn();
+  device.subscribeToForeground(listener);
+  const handleChange = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
+
+  for (const state of ['inactive', 'active'] as const) handleChange?.(state);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it("returns native views to the system's colour scheme", () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 

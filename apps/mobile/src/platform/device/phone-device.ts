@@ -5,10 +5,11 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 
 import type { Clock } from '../clock/clock';
 import { getErrorMessage, type Logger } from '../logger/logger';
+import type { Unsubscribe } from '../subscription';
 import type { Device } from './device';
 
 const HAPTIC_PLAYERS = {
@@ -23,6 +24,21 @@ function getDirectionsUrl({ lat, lng }: Coordinates): string {
     : `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=walking`;
 }
 
+// iOS is `inactive` under a system dialog or Control Center, with the app still on screen.
+function isForegroundState(state: AppStateStatus): boolean {
+  return state !== 'background';
+}
+
+function subscribeToForeground(listener: (isInForeground: boolean) => void): Unsubscribe {
+  let isInForeground = isForegroundState(AppState.currentState);
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (isForegroundState(state) === isInForeground) return;
+    isInForeground = !isInForeground;
+    listener(isInForeground);
+  });
+  return () => subscription.remove();
+}
+
 export function createPhoneDevice(clock: Clock, logger: Logger): Device {
   return {
     getLanguage: () => {
@@ -34,14 +50,8 @@ export function createPhoneDevice(clock: Clock, logger: Logger): Device {
     getUtcOffsetMinutes: () => -new Date(clock.getNow()).getTimezoneOffset(),
     getAppVersion: () => Constants.expoConfig?.version ?? '',
     createUuid: () => randomUUID(),
-    // iOS is `inactive` under a system dialog or Control Center, with the app still on screen.
-    isInForeground: () => AppState.currentState !== 'background',
-    subscribeToForeground: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state !== 'inactive') listener(state === 'active');
-      });
-      return () => subscription.remove();
-    },
+    isInForeground: () => isForegroundState(AppState.currentState),
+    subscribeToForeground,
     setColorScheme: (colorScheme) =>
       Appearance.setColorScheme(colorScheme === 'system' ? 'auto' : colorScheme),
     hideSplashScreen: () => SplashScreen.hide(),
