@@ -1,5 +1,6 @@
 import type { AppContext } from '../data/app-context';
 import { refreshContent } from './content-refresh/refresh-content';
+import { deleteOrphanedPhotos } from './delete-orphaned-photos';
 import { refreshDerivedState } from './derived-state';
 import { syncLms } from './lms-sync/sync-lms';
 import { deleteOrphanedLmsCredentials } from './lms-sync/unlink-account';
@@ -12,6 +13,7 @@ export async function runOpenJobs(context: AppContext): Promise<void> {
     refreshDerivedState(context),
     runLogged(context, 'content refresh', () => refreshContent(context)),
     refreshBusSchedule(context),
+    runLogged(context, 'photo cleanup', () => deleteOrphanedPhotos(context)),
     runLogged(context, 'manaba credentials', () => deleteOrphanedLmsCredentials(context)),
     runLogged(context, 'manaba sync', () => syncLms(context, 'open')),
   ]);
