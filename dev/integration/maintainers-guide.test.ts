@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, it } from 'vitest';
 
 import { buildCourse } from '@campus/domain/test/builders';
@@ -20,20 +18,14 @@ import { createHeadlessServices } from '@campus/mobile/test/headless-services';
 import { importContent } from '@campus/server/src/content/import-content.ts';
 import { insertCourses } from '@campus/server/src/content/insert-content.ts';
 import { executeSql, waitUntilCurrent } from '@campus/server/test/content-requests.ts';
+import { getGuideSql, readGuide } from '@campus/server/test/guide-sql.ts';
 import { buildTestApp } from '@campus/server/test/test-app.ts';
 import { setUpTestDatabase } from '@campus/server/test/test-database.ts';
 
 const testDatabase = await setUpTestDatabase();
 const { database } = testDatabase;
 
-const guide = await readFile(new URL('../../docs/maintainers.md', import.meta.url), 'utf8');
-
-function getGuideSql(heading: string): string {
-  const section = guide.split(/^#+ /m).find((text) => text.startsWith(`${heading}\n`));
-  const statements = section?.match(/```sql\n([^`]+)```/)?.[1];
-  if (!statements) throw new Error(`The guide has no SQL under the heading "${heading}".`);
-  return statements;
-}
+const guide = await readGuide('maintainers.md');
 
 /** Runs each section's SQL, with a refresh of one phone before the first and after each. */
 async function applyGuideSections(...headings: string[]): Promise<AppContext> {
@@ -48,7 +40,7 @@ async function applyGuideSections(...headings: string[]): Promise<AppContext> {
   const phone = await getAppContext(services);
   await refreshContent(phone);
   for (const heading of headings) {
-    await executeSql(database, getGuideSql(heading));
+    await executeSql(database, getGuideSql(guide, heading));
     await waitUntilCurrent(server, database);
     await refreshContent(phone);
   }

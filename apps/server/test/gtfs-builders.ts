@@ -1,7 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, type ServerResponse } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
 import bindings from 'gtfs-realtime-bindings';
@@ -11,6 +8,7 @@ import type { RealtimeEntity } from '@campus/domain/bus/realtime-message';
 import type { Instant } from '@campus/domain/time';
 
 import type { GtfsFiles } from '../src/bus/gtfs/gtfs-table.ts';
+import { writeTemporaryFile } from './temporary-file.ts';
 
 const { FeedMessage } = bindings.transit_realtime;
 
@@ -56,12 +54,8 @@ export function encodeGtfsArchive(
 }
 
 /** Returns the path of an archive that is deleted when the test ends. */
-export async function writeGtfsArchive(files: GtfsFiles): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'gtfs-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const archivePath = join(directory, 'feed.zip');
-  await writeFile(archivePath, encodeGtfsArchive(files));
-  return archivePath;
+export function writeGtfsArchive(files: GtfsFiles): Promise<string> {
+  return writeTemporaryFile('feed.zip', encodeGtfsArchive(files));
 }
 
 export function encodeRealtimeMessage(timestamp: Instant, entity: RealtimeEntity[]): Uint8Array {

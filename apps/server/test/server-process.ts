@@ -6,9 +6,12 @@ export type ServerProcess = { child: ChildProcess; origin: string };
 export const MAIN_PATH = join(import.meta.dirname, '../src/main.ts');
 
 /** Starts the production entry on a free port, and resolves when it listens. */
-export function startServerProcess(databaseUrl: string): Promise<ServerProcess> {
+export function startServerProcess(
+  databaseUrl: string,
+  variables: Record<string, string> = {},
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, [MAIN_PATH], {
-    env: { NODE_ENV: 'production', DATABASE_URL: databaseUrl, PORT: '0' },
+    env: { NODE_ENV: 'production', DATABASE_URL: databaseUrl, PORT: '0', ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   return new Promise((resolve, reject) => {

@@ -47,7 +47,7 @@ function getAdministratorUrl(): string {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) {
     throw new Error(
-      'DATABASE_URL is not set. Set it to a PostgreSQL role that may create databases.',
+      'DATABASE_URL is not set. Set it to a PostgreSQL role that may create databases and roles.',
     );
   }
   return databaseUrl;

@@ -47,7 +47,6 @@ function decodeMember(memberName: string, bytes: Uint8Array): string {
 }
 
 export function readGtfsArchive(archive: Uint8Array): GtfsFiles {
-  assertArchiveSize(archive.length);
   const files: GtfsFiles = {};
   for (const [memberName, bytes] of Object.entries(extractTables(archive))) {
     const tableName = findTableName(memberName);
