@@ -25,6 +25,7 @@ const conflicting: ScreenState = { route: '/course/2026:FG20204', typicalWeek: t
 
 export const states: ScreenStates = {
   registered,
+  attendance: { ...registered, steps: ({ scrollToText }) => scrollToText('休講', 'Canceled') },
   'assignments-and-memo': {
     ...registered,
     steps: ({ scrollToText }) => scrollToText('時間割から削除', 'Remove from timetable'),

@@ -11,6 +11,7 @@ import {
   getAbsenceAllowance,
   listClassDates,
   setAttendanceStatus,
+  stepAbsenceLimit,
   type ClassDate,
 } from './attendance.ts';
 import type { Registration } from './registration.ts';
@@ -91,6 +92,17 @@ describe('getAbsenceAllowance', () => {
   it('ignores an absence on a date that is no longer a class date', () => {
     const classDates = listMondayClasses({ attendance: { '2027-01-26': 'absent' } });
     expect(getAbsenceAllowance(classDates, null).remainingCount).toBe(1);
+  });
+});
+
+describe('stepAbsenceLimit', () => {
+  it.each([
+    [null, 1, 2],
+    [2, -1, null],
+    [0, -1, 0],
+    [5, 1, 5],
+  ] as const)('steps the limit %s by %i to %s', (absenceLimit, step, expectedLimit) => {
+    expect(stepAbsenceLimit(listMondayClasses(), absenceLimit, step)).toBe(expectedLimit);
   });
 });
 

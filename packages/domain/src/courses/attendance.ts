@@ -64,6 +64,17 @@ export function getAbsenceAllowance(
   return { limit, defaultLimit, remainingCount: limit - countClassDates(classDates, 'absent') };
 }
 
+/** Stays between 0 and the number of class dates. Returns null for the default limit. */
+export function stepAbsenceLimit(
+  classDates: readonly ClassDate[],
+  absenceLimit: number | null,
+  step: 1 | -1,
+): number | null {
+  const { limit, defaultLimit } = getAbsenceAllowance(classDates, absenceLimit);
+  const nextLimit = Math.max(0, Math.min(classDates.length, limit + step));
+  return nextLimit === defaultLimit ? null : nextLimit;
+}
+
 /** A null `status` clears the date. */
 export function setAttendanceStatus(
   attendance: Registration['attendance'],

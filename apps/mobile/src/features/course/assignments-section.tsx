@@ -63,7 +63,7 @@ function AssignmentList({ registration: { courseId, hue }, assignments }: Assign
         title={t('course.assignments.add')}
         titleColor="accent"
         hasChevron={false}
-        onPress={() => router.push({ pathname: '/assignment/new', params: { courseId } })}
+        onPress={() => router.navigate({ pathname: '/assignment/new', params: { courseId } })}
       />
       {completedAssignments.length > 0 && (
         <ListRow
@@ -91,7 +91,7 @@ function AssignmentRow({ assignment, hue }: { assignment: Assignment; hue: Hue }
       tint={hue}
       isStacked={isLargeText}
       status={isOpen && assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}
-      onOpen={() => router.push(getAssignmentPath(assignment.id))}
+      onOpen={() => router.navigate(getAssignmentPath(assignment.id))}
       onToggleDone={() => setDone({ assignment, isDone: isOpen })}
     />
   );

@@ -29,7 +29,7 @@ export function CourseLinks({ course, room, isManual = false }: CourseLinksProps
         <LinkTile
           icon={PencilLineIcon}
           label={t('course.editor.editTitle')}
-          onPress={() => router.push(getCourseEditorPath(course.id))}
+          onPress={() => router.navigate(getCourseEditorPath(course.id))}
         />
       ) : (
         <LinkTile
@@ -47,7 +47,7 @@ export function CourseLinks({ course, room, isManual = false }: CourseLinksProps
         <LinkTile
           icon={MapIcon}
           label={t('course.roomMap')}
-          onPress={() => router.push({ pathname: '/room', params: { name: room } })}
+          onPress={() => router.navigate({ pathname: '/room', params: { name: room } })}
         />
       )}
     </ButtonRow>

@@ -227,6 +227,16 @@ describe('reminder settings', () => {
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 
+  it('deselects the offset when the save fails', async () => {
+    const { services, context, user } = await renderReminders(createTestServices());
+    const offsetChip = await screen.findByRole('checkbox', { name: '10 min before' });
+    await waitForDerivedState(context);
+    services.sql.failStatementAt(1);
+    await user.press(offsetChip);
+    await screen.findByText(/^Couldn’t save/);
+    expect(await screen.findByText('0 / 5')).toBeOnTheScreen();
+  });
+
   it('offers the exact-alarm permission', async () => {
     const services = createTestServices();
     services.notifications.hasExactAlarmPermission = false;

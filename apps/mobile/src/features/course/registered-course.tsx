@@ -56,9 +56,9 @@ export function RegisteredCourse({ registration }: { registration: Registration 
         {course.instructor !== '' && <InstructorRow instructor={course.instructor} />}
         <ListRow
           icon={BellIcon}
-          title={t('common.reminders')}
+          title={t('course.reminders.rowTitle')}
           value={joinParts(reminderLabels) || t('common.none')}
-          onPress={() => router.push(getCourseRemindersPath(courseId))}
+          onPress={() => router.navigate(getCourseRemindersPath(courseId))}
         />
       </ListGroup>
       <AttendanceSection registration={registration} />
@@ -71,7 +71,7 @@ export function RegisteredCourse({ registration }: { registration: Registration 
             icon={CalendarDaysIcon}
             title={t('course.editor.overrideTitle')}
             value={scheduleOverride === null ? undefined : t('course.customSchedule')}
-            onPress={() => router.push(getCourseEditorPath(courseId))}
+            onPress={() => router.navigate(getCourseEditorPath(courseId))}
           />
         </ListGroup>
       )}

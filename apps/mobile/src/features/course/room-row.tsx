@@ -60,7 +60,7 @@ export function RoomRow({ registration }: { registration: Registration }) {
             <ListRow
               icon={FileSpreadsheetIcon}
               title={t('course.room.import')}
-              onPress={() => draft.saveDraft(() => router.push('/import-rooms'))}
+              onPress={() => draft.saveDraft(() => router.navigate('/import-rooms'))}
             />
           )}
         </ListGroup>

@@ -36,7 +36,7 @@ export function CreditCourseList({ title, total }: { title: string; total: Credi
                 </Text>
               }
               hasChevron
-              onPress={() => router.push(getCoursePath(courseId))}
+              onPress={() => router.navigate(getCoursePath(courseId))}
             />
           );
         })}

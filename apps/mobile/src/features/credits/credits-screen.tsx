@@ -38,7 +38,7 @@ export function CreditsScreen() {
           action={{
             label: t('credits.findCourses'),
             icon: SearchIcon,
-            onPress: () => router.push('/course-search'),
+            onPress: () => router.navigate('/course-search'),
           }}
         />
       </StackScreen>

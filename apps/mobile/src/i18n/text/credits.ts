@@ -42,7 +42,7 @@ export const creditsText = defineText({
     unknown: '未定',
     noTerm: '学期未定',
     byTerm: '学期別',
-    byTermFootnote: '学期をまたぐ授業は各学期に表示し、\n年度の合計では1回だけ数えます。',
+    byTermFootnote: '学期をまたぐ授業も、年度では1回と数えます。',
     barLabel: '{{credits}}（{{term}}の単位数）',
     axisLabels: {
       spring_A: '春A',

@@ -12,18 +12,13 @@ import { useIsLargeText } from '../../../ui/text-scale';
 type AbsenceLimitRowProps = {
   allowance: AbsenceAllowance;
   classCount: number;
-  /** Receives null for the default limit. */
-  onChange: (absenceLimit: number | null) => void;
+  onStep: (step: 1 | -1) => void;
 };
 
-export function AbsenceLimitRow({ allowance, classCount, onChange }: AbsenceLimitRowProps) {
+export function AbsenceLimitRow({ allowance, classCount, onStep }: AbsenceLimitRowProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { limit, defaultLimit } = allowance;
-
-  function changeLimit(nextLimit: number) {
-    onChange(nextLimit === defaultLimit ? null : nextLimit);
-  }
 
   const stepper = (
     <View style={styles.stepper}>
@@ -32,7 +27,7 @@ export function AbsenceLimitRow({ allowance, classCount, onChange }: AbsenceLimi
         icon={MinusIcon}
         label={t('course.attendance.decreaseLimit')}
         isDisabled={limit === 0}
-        onPress={() => changeLimit(limit - 1)}
+        onPress={() => onStep(-1)}
       />
       <Text variant="headerTitle" align="center" aria-live="polite" isTabular style={styles.value}>
         {limit}
@@ -42,7 +37,7 @@ export function AbsenceLimitRow({ allowance, classCount, onChange }: AbsenceLimi
         icon={PlusIcon}
         label={t('course.attendance.increaseLimit')}
         isDisabled={limit >= classCount}
-        onPress={() => changeLimit(limit + 1)}
+        onPress={() => onStep(1)}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import {
   getAbsenceAllowance,
   listClassDates,
   setAttendanceStatus,
+  stepAbsenceLimit,
 } from '@campus/domain/courses/attendance';
 import type { AttendanceStatus, Registration } from '@campus/domain/courses/registration';
 import type { LocalDate } from '@campus/domain/time';
@@ -17,6 +18,7 @@ import { useCalendars } from '../../../data/calendar/calendar-hooks';
 import { useToday } from '../../../data/device-hooks';
 import { updateRegistration } from '../../../data/registrations/registration-mutations';
 import { useFormatters } from '../../../i18n/i18n-provider';
+import { Badge } from '../../../ui/badge';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
@@ -62,6 +64,15 @@ export function AttendanceSection({ registration }: { registration: Registration
     });
   }
 
+  function stepLimit(step: 1 | -1) {
+    update({
+      courseId,
+      changes: ({ absenceLimit }) => ({
+        absenceLimit: stepAbsenceLimit(classDates, absenceLimit, step),
+      }),
+    });
+  }
+
   return (
     <Section
       title={t('course.attendance.title')}
@@ -84,15 +95,17 @@ export function AttendanceSection({ registration }: { registration: Registration
           />
         </View>
         <View style={styles.content}>
-          <Text variant="label" weight="bold" aria-live="polite">
-            {joinParts([
-              t('course.attendance.classNumber', {
-                classNumber: String(selectedClass.classNumber),
-              }),
-              formatDate(selectedClass.date),
-              selectedClass.date === today && t('format.today'),
-            ])}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="label" weight="bold" aria-live="polite">
+              {joinParts([
+                t('course.attendance.classNumber', {
+                  classNumber: String(selectedClass.classNumber),
+                }),
+                formatDate(selectedClass.date),
+              ])}
+            </Text>
+            {selectedClass.date === today && <Badge label={t('format.today')} tint="accent" />}
+          </View>
           <StatusPicker
             value={selectedClass.status}
             onChange={(status) => markDate(selectedClass.date, status)}
@@ -103,11 +116,7 @@ export function AttendanceSection({ registration }: { registration: Registration
             </Text>
           )}
         </View>
-        <AbsenceLimitRow
-          allowance={allowance}
-          classCount={classDates.length}
-          onChange={(absenceLimit) => update({ courseId, changes: { absenceLimit } })}
-        />
+        <AbsenceLimitRow allowance={allowance} classCount={classDates.length} onStep={stepLimit} />
       </ListGroup>
     </Section>
   );
@@ -122,7 +131,7 @@ function NoClassDates({ courseId }: { courseId: string }) {
           icon={CalendarOffIcon}
           title={t('course.attendance.noDatesTitle')}
           subtitle={t('course.attendance.noDatesHint')}
-          onPress={() => router.push(getCourseEditorPath(courseId))}
+          onPress={() => router.navigate(getCourseEditorPath(courseId))}
         />
       </ListGroup>
     </Section>
@@ -130,5 +139,6 @@ function NoClassDates({ courseId }: { courseId: string }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

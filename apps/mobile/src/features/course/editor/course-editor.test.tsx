@@ -114,6 +114,19 @@ describe('a catalog course', () => {
     ]);
   });
 
+  it('keeps the second schedule when the first is removed', async () => {
+    const schedules = [buildSchedule(['fall_B'], { 5: [2] }), ...mondaySchedules];
+    const registrations = [buildRegistration({ course: buildCourse({ schedules }) })];
+    const { context, user } = await renderApp({ path: editorPath, registrations });
+    const firstSchedule = within(await screen.findByLabelText('Schedule 1'));
+    await user.press(firstSchedule.getByLabelText('Remove this schedule'));
+    await saveCourse(user);
+
+    expect(await listRegistrations(context.personalDatabase)).toMatchObject([
+      { scheduleOverride: mondaySchedules },
+    ]);
+  });
+
   it('clears the override on reset', async () => {
     const registrations = [buildRegistration({ scheduleOverride: mondaySchedules })];
     const { context, user } = await renderApp({ path: editorPath, registrations });

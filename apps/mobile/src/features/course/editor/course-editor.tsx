@@ -1,7 +1,7 @@
 import { findConflicts } from '@campus/domain/courses/conflicts';
 import type { Course } from '@campus/domain/courses/course';
 import type { Registration } from '@campus/domain/courses/registration';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,7 @@ export function CourseEditor({ course, registration }: CourseEditorProps) {
   const tint = registration?.hue ?? 'accent';
   const form = useForm<CourseFormValues>({
     defaultValues: toCourseFormValues(course, registration),
-    resolver: yupResolver(createCourseSchema(t, isManual)),
+    resolver: standardSchemaResolver(createCourseSchema(t, isManual)),
   });
 
   function createRequest(values: CourseFormValues): RegisterRequest {

@@ -31,6 +31,7 @@ export function ScheduleFields({ control, course, tint, isManual }: ScheduleFiel
   const otherRegistrations = useRegistrations().filter(
     (other) => other.courseId !== course.id && other.course.academicYear === course.academicYear,
   );
+  const isOverridden = getScheduleOverride(course, schedules) !== null;
   const meetsOnSunday = [...course.schedules, ...fields].some(({ slots }) =>
     slots.some(({ day }) => day === SUNDAY),
   );
@@ -47,15 +48,14 @@ export function ScheduleFields({ control, course, tint, isManual }: ScheduleFiel
               schedule: formatSchedules(course.schedules),
             })}
           />
-          {getScheduleOverride(course, schedules) !== null && (
-            <ListRow
-              icon={RotateCcwIcon}
-              title={t('course.editor.reset')}
-              titleColor="accent"
-              hasChevron={false}
-              onPress={() => replace(course.schedules)}
-            />
-          )}
+          <ListRow
+            icon={RotateCcwIcon}
+            title={t('course.editor.reset')}
+            titleColor={isOverridden ? 'accent' : 'textSecondary'}
+            hasChevron={false}
+            isDisabled={!isOverridden}
+            onPress={() => replace(course.schedules)}
+          />
         </ListGroup>
       )}
       {fields.map(({ id, nonWeeklyLabels }, index) => (

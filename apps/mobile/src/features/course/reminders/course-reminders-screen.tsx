@@ -2,6 +2,7 @@ import { getSchedules, type Registration } from '@campus/domain/courses/registra
 import type { ReminderOffset } from '@campus/domain/reminders/reminder-offset';
 import { useLocalSearchParams } from 'expo-router';
 import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppMutation, useServices } from '../../../data/app-context-hooks';
@@ -36,11 +37,18 @@ export function CourseRemindersScreen() {
 
 function ReminderSettings({ registration }: { registration: Registration }) {
   const { t, formatCourseTitle, formatSchedules } = useFormatters();
-  const { courseId, course, hue, reminderOffsets } = registration;
+  const { courseId, course, hue } = registration;
+  // The stored offsets lag behind a save, so a quick second tap builds on this selection.
+  const [reminderOffsets, setReminderOffsets] = useState(registration.reminderOffsets);
   const { mutate: saveOffsets } = useAppMutation(async (context, offsets: ReminderOffset[]) => {
     await updateRegistration(context, { courseId, changes: { reminderOffsets: offsets } });
     if (offsets.length > 0) await requestNotificationPermission(context);
   });
+
+  function selectOffsets(offsets: ReminderOffset[]) {
+    setReminderOffsets(offsets);
+    saveOffsets(offsets, { onError: () => setReminderOffsets(reminderOffsets) });
+  }
 
   return (
     <>
@@ -55,7 +63,7 @@ function ReminderSettings({ registration }: { registration: Registration }) {
       <ReminderOffsetPicker
         title={t('course.reminders.beforeEachClass')}
         value={reminderOffsets}
-        onChange={saveOffsets}
+        onChange={selectOffsets}
       />
       <PermissionBanner />
       {reminderOffsets.length > 0 && <ExactAlarmBanner />}
