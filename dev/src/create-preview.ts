@@ -2,6 +2,7 @@ import { createApiClient } from '@campus/mobile/src/data/api/api-client';
 import { getAppContext } from '@campus/mobile/src/data/app-context';
 import { createHttpBusSource } from '@campus/mobile/src/data/bus/http-bus-source';
 import { createHttpSharedDataSource } from '@campus/mobile/src/data/content/http-shared-data-source';
+import { createEmitter } from '@campus/mobile/src/platform/subscription';
 import type { Services } from '@campus/mobile/src/services';
 
 import { STARTER_BUILDINGS } from '../sample-data/starter-content';
@@ -39,6 +40,7 @@ export async function createPreview(
     externalRequest: null,
   });
   const widget = createStore<WidgetState>({ snapshot: null });
+  const statementEmitter = createEmitter();
   const clock = createFakeClock(conditions);
   const notifications = createFakeNotifications(conditions, clock);
 
@@ -57,7 +59,7 @@ export async function createPreview(
 
   const services: Services = {
     ...injectSourceFaults(sources, conditions),
-    sql: await createWasmSqlDriver(conditions, persistence),
+    sql: await createWasmSqlDriver(conditions, persistence, statementEmitter.emit),
     clock,
     device: createFakeDevice(conditions, deviceActivity),
     // The app logs failures that it has handled, so they are not console errors.
@@ -85,6 +87,7 @@ export async function createPreview(
     widget,
     notifications,
     lms,
+    subscribeToStatements: statementEmitter.subscribe,
     loadTypicalWeek: async () => loadTypicalWeek(await getAppContext(services)),
   };
 }

@@ -1,4 +1,5 @@
 import type { WidgetSnapshot } from '@campus/domain/widget/widget-snapshot';
+import type { Unsubscribe } from '@campus/mobile/src/platform/subscription';
 import type { Services } from '@campus/mobile/src/services';
 
 import type { Conditions } from './conditions';
@@ -17,5 +18,7 @@ export type Preview = {
   widget: Store<WidgetState>;
   notifications: FakeNotifications;
   lms: PreviewLms;
+  /** Calls `listener` for each SQL statement, which shows that the app is still working. */
+  subscribeToStatements: (listener: () => void) => Unsubscribe;
   loadTypicalWeek: () => Promise<void>;
 };

@@ -22,6 +22,7 @@ async function loadSqlite(): Promise<Sqlite3Static> {
 export async function createWasmSqlDriver(
   conditions: Store<Conditions>,
   persistence: Persistence,
+  onStatement: () => void,
 ): Promise<SqlDriver> {
   const { oo1 } = await loadSqlite();
   const databases = new Map<DatabaseName, Database>();
@@ -49,6 +50,7 @@ export async function createWasmSqlDriver(
       const database = getDatabase(name);
       return {
         async executeSql(statement, parameters) {
+          onStatement();
           await applyStatementFault(statement);
           return database.selectObjects(statement, parameters.length > 0 ? parameters : undefined);
         },

@@ -10,6 +10,7 @@ import { updateSettings } from '@campus/mobile/src/data/settings/settings';
 import { refreshContent } from '@campus/mobile/src/jobs/content-refresh/refresh-content';
 import { linkLmsAccount } from '@campus/mobile/src/jobs/lms-sync/link-account';
 import { sql } from 'kysely';
+import { updateQuests } from '@campus/mobile/src/jobs/quests/update-quests';
 
 import { SAMPLE_CREDENTIALS } from '../../mock-manaba/mock-state';
 import type { Preview } from '../preview';
@@ -54,6 +55,8 @@ export async function seedScenario(
     if (scenario.typicalWeek) await loadTypicalWeek(context);
     if (scenario.settings) await updateSettings(context, scenario.settings);
     await writeSeeds(context, scenario);
+    // Grants the seeded data's points before launch, so that no toast covers the screen.
+    await updateQuests(context);
   }
   conditions.update(scenario);
 }
