@@ -50,15 +50,22 @@ it('keeps a stored URL when its option is omitted', async () => {
 });
 
 it.each([
-  { options: [], expected: 'Usage: import:gtfs' },
+  { options: [], expected: 'Usage: npm run import:gtfs' },
   { options: ['--feed-id', 'a:b'], expected: '--feed-id must be 1 to 40 letters' },
   { options: ['--feed-id', 'f', '--alerts-url', 'alerts.pb'], expected: '--alerts-url must be' },
+  {
+    options: ['--feed-id', 'f', '--alerts-url', 'https://user:secret@bus.example/'],
+    expected: '--alerts-url must not contain a user name or password.',
+  },
 ])('rejects the options $options', async ({ options, expected }) => {
   await expect(importFiles({}, options)).rejects.toThrow(expected);
 });
 
-it('rejects a URL without a scheme that is set by SQL', async () => {
-  await importFiles();
-  const update = database.updateTable('bus_feeds').set({ alerts_url: 'bus.example' }).execute();
-  await expect(update).rejects.toThrow('bus_feeds_alerts_url_check');
-});
+it.each(['bus.example', 'https://user:secret@bus.example/'])(
+  'rejects the URL %s in SQL',
+  async (url) => {
+    await importFiles();
+    const update = database.updateTable('bus_feeds').set({ alerts_url: url }).execute();
+    await expect(update).rejects.toThrow('bus_feeds_alerts_url_check');
+  },
+);

@@ -7,7 +7,7 @@ import { assertArchiveSize, readGtfsArchive } from './gtfs/read-archive.ts';
 import { saveFeed } from './save-feed.ts';
 
 const USAGE =
-  'Usage: import:gtfs -- <zip> --feed-id <id> [--trip-updates-url <url>] [--alerts-url <url>]';
+  'Usage: npm run import:gtfs -- <zip> --feed-id <id> [--trip-updates-url <url>] [--alerts-url <url>]';
 const FEED_ID_PATTERN = /^[\w-]{1,40}$/;
 
 function parseUrlOption(name: string, value: string | undefined): string | undefined {
@@ -15,6 +15,10 @@ function parseUrlOption(name: string, value: string | undefined): string | undef
   const url = URL.parse(value);
   if (url?.protocol !== 'http:' && url?.protocol !== 'https:') {
     throw new Error(`--${name} must be an HTTP or HTTPS URL, received "${value}".`);
+  }
+  // fetch rejects such a URL, with an error that would put the password in the server's log.
+  if (url.username || url.password) {
+    throw new Error(`--${name} must not contain a user name or password.`);
   }
   return url.href;
 }

@@ -9,8 +9,8 @@ export const busMigration: Migration = {
         id text primary key check (id ~ '^[A-Za-z0-9_-]{1,40}$'),
         schedule json not null check (coalesce(schedule #>> '{feeds,0,id}', '') = id),
         schedule_hash text not null generated always as (md5(schedule::text)) stored,
-        trip_updates_url text check (trip_updates_url ~ '^https?://\\S+$'),
-        alerts_url text check (alerts_url ~ '^https?://\\S+$')
+        trip_updates_url text check (trip_updates_url ~ '^https?://[^/@\\s]+(/\\S*)?$'),
+        alerts_url text check (alerts_url ~ '^https?://[^/@\\s]+(/\\S*)?$')
       )
     `.execute(database);
   },
