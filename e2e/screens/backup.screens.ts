@@ -5,14 +5,15 @@ import { rewriteBackup } from '@campus/mobile/test/backup-builder.ts';
 import type { ScreenState, ScreenStates } from '../screenshots/screen-state.ts';
 
 const route = '/backup';
+// Without quests, no completion toast covers the screen.
+const populated: ScreenState = { route, typicalWeek: true, content: { quests: [] } };
 const BACKUP_URL = new URL('../../apps/mobile/test/fixtures/version-1/backup.zip', import.meta.url);
 const BACKUP = new Uint8Array(readFileSync(BACKUP_URL));
 const NEWER_MANIFEST = { 'tsukuba-backup.json': '{"version":999,"createdAt":0}' };
 
 function chooseFile(content: string | Uint8Array): ScreenState {
   return {
-    route,
-    typicalWeek: true,
+    ...populated,
     pickedFile: { name: 'backup.zip', content },
     steps: ({ tap }) => tap('ファイルから復元', 'Restore from a backup'),
   };
@@ -28,11 +29,17 @@ const restored: ScreenState = {
 };
 
 export const states: ScreenStates = {
-  idle: { route, typicalWeek: true },
+  idle: populated,
+  calendar: {
+    ...populated,
+    steps: async ({ tap, scrollToText }) => {
+      await tap('2026年度', 'AY 2026');
+      await scrollToText('書き出す', 'Export calendar');
+    },
+  },
   empty: { route },
   saving: {
-    route,
-    typicalWeek: true,
+    ...populated,
     statementFault: { pattern: 'from "importedRooms" order by rowid', fault: 'hang' },
     steps: ({ tap }) => tap('バックアップを保存', 'Save a backup'),
   },

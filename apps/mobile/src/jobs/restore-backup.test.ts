@@ -15,6 +15,7 @@ import { SAMPLE_RECORDS } from '../../test/student-records';
 import type { AppContext } from '../data/app-context';
 import { listAssignments } from '../data/assignments/assignments';
 import type { Backup } from '../data/backup/backup';
+import { listEvents } from '../data/events/events';
 import { readLmsCredentials } from '../data/lms/lms-credentials';
 import { readLmsLink } from '../data/lms/lms-link-repository';
 import { refreshDerivedState } from './derived-state';
@@ -72,6 +73,16 @@ it('replaces the photos on the phone without overwriting a file', async () => {
     'photos/0b9f3c1e-5a47-4d2b-9c68-7e1f0a2d4b35.jpg': SAMPLE_RECORDS.photos['event-1'],
     'photos/uuid-1.jpg': [3],
   });
+});
+
+it('keeps a photo for each event after two overlapping restores', async () => {
+  const { services, context } = await createUsedPhone();
+
+  await Promise.all([restore(context), restore(context)]);
+
+  const events = await listEvents(context.personalDatabase);
+  const photos = events.map(({ photoPath }) => photoPath && services.photos.files.has(photoPath));
+  expect(photos).toEqual([true, null, true]);
 });
 
 it('asks a new phone for the notification permission and schedules the reminders', async () => {

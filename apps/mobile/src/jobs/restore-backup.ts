@@ -32,24 +32,30 @@ async function writePhotos(
   return { ...backup.tables, events };
 }
 
-/** Replaces the student's data with `backup`. It rejects only when the data is unchanged. */
-export async function restoreBackup(
+async function replaceData(
   context: AppContext,
   backup: Backup,
   onProgress: ProgressListener,
 ): Promise<void> {
   try {
     const tables = await writePhotos(context, backup, onProgress);
-    // A running sync would overwrite the link with the state that it read before the restore.
-    await getLmsQueue(context).enqueue(() =>
-      writePersonalData(context, (transaction) => replaceTables(transaction, tables)),
-    );
+    await writePersonalData(context, (transaction) => replaceTables(transaction, tables));
   } finally {
     // These are the old photos after a commit, and the new ones after a failure.
     await runLogged(context, 'photo cleanup', async () =>
       deleteUnusedPhotos(context, await context.services.photos.listPhotoPaths()),
     );
   }
+}
+
+/** Replaces the student's data with `backup`. It rejects only when the data is unchanged. */
+export async function restoreBackup(
+  context: AppContext,
+  backup: Backup,
+  onProgress: ProgressListener,
+): Promise<void> {
+  // A concurrent sync would overwrite the link, and a concurrent restore would delete the photos.
+  await getLmsQueue(context).enqueue(() => replaceData(context, backup, onProgress));
   onProgress(1);
   // A new phone has not asked yet, and the restored reminders need the permission.
   await runLogged(context, 'notification permission', () => requestNotificationPermission(context));

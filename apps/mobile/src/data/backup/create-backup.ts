@@ -25,7 +25,7 @@ import { BackupError } from './backup-error';
 import { validateRows } from './validate-rows';
 
 /** Reads in one transaction, so that a concurrent write cannot fall between two tables. */
-export function readTables({ personalDatabase }: AppContext): Promise<BackupTables> {
+function readTables({ personalDatabase }: AppContext): Promise<BackupTables> {
   return personalDatabase.transaction().execute((transaction) =>
     collectTables(async <Name extends BackupTableName>(name: Name) => {
       const query = sql<PersonalSchema[Name]>`select * from ${sql.table(name)} order by rowid`;

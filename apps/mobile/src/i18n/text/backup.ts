@@ -30,13 +30,12 @@ export const backupText = defineText({
       export: 'Export calendar',
       deadlinePrefix: 'Due: ',
       emptyTitle: 'Nothing to export for this period',
-      emptyHint: 'Add a course, an event or a deadline first.',
-      footnote:
-        'Follows holidays and substitute days.\nExport again after you change your timetable.',
+      emptyHint: 'Add a course, event or deadline.',
+      footnote: 'Follows holidays and substitute days.\nLater changes are not synced.',
     },
     confirm: {
       title: 'Restore this backup?',
-      message: 'It replaces the data on this phone. This can’t be undone.',
+      message: 'It replaces the data on this phone.\nThis can’t be undone.',
       savedAt: 'Saved {{date}}, {{year}} at {{time}}',
       restore: 'Restore',
     },
@@ -55,11 +54,11 @@ export const backupText = defineText({
       },
       not_backup: {
         title: 'This file isn’t a backup',
-        message: 'Nothing was changed. Choose a ZIP file that this app saved.',
+        message: 'Nothing was changed.\nChoose a ZIP file that this app saved.',
       },
       newer_version: {
         title: 'This backup is from a newer version',
-        message: 'Nothing was changed. Update the app, then try again.',
+        message: 'Nothing was changed.\nUpdate the app, then try again.',
       },
       too_large: {
         title: 'This file is too large',
@@ -86,8 +85,8 @@ export const backupText = defineText({
     file: {
       title: 'バックアップ',
       hint: '機種変更や故障に備えて',
-      emptyTitle: '機種変更しましたか？',
-      emptyHint: '前の端末のデータを戻せます',
+      emptyTitle: 'データの引き継ぎ',
+      emptyHint: '前の端末から移せます',
       save: 'バックアップを保存',
       restore: 'ファイルから復元',
       footnote: '出欠・ポイント・設定も保存します。\nmanaba のパスワードは含みません。',
@@ -95,14 +94,14 @@ export const backupText = defineText({
       checking: 'ファイルを確認中…',
     },
     calendar: {
-      title: 'カレンダーに書き出す',
+      title: 'カレンダー出力',
       hint: 'Apple・Google 対応の .ics',
       range: '書き出す期間',
       export: '書き出す',
       deadlinePrefix: '締め切り: ',
-      emptyTitle: '書き出すものがありません',
-      emptyHint: '授業・予定・課題を追加しましょう。',
-      footnote: '休業日と振替授業日を反映します。\n時間割を変えたら、書き出し直してください。',
+      emptyTitle: '予定がありません',
+      emptyHint: '授業や予定を追加しましょう。',
+      footnote: '休業日・振替授業日に対応。\n自動では更新されません。',
     },
     confirm: {
       title: '復元しますか？',
@@ -113,7 +112,7 @@ export const backupText = defineText({
     restoring: { title: '復元しています…', hint: 'このままお待ちください。' },
     restored: {
       title: '復元しました',
-      hint: 'いつもどおり使えます。',
+      hint: 'すぐに使えます。',
       linkLms: 'manaba と連携し直す',
       linkLmsHint: '課題の同期を再開します',
       openTimetable: '時間割を見る',
@@ -121,26 +120,26 @@ export const backupText = defineText({
     error: {
       damaged: {
         title: 'ファイルが壊れています',
-        message: 'データは変更していません。\n別のバックアップを選んでください。',
+        message: 'データは元のままです。\n別のバックアップを選んでください。',
       },
       not_backup: {
         title: 'バックアップではありません',
-        message: 'データは変更していません。\n保存した ZIP ファイルを選んでください。',
+        message: 'データは元のままです。\n保存した ZIP を選んでください。',
       },
       newer_version: {
         title: '新しいバージョンのファイルです',
-        message: 'データは変更していません。\nアプリを更新してください。',
+        message: 'データは元のままです。\nアプリの更新が必要です。',
       },
       too_large: {
         title: 'ファイルが大きすぎます',
-        message: 'データは変更していません。\n復元できるのは {{megabytes}} MB までです。',
+        message: 'データは元のままです。\n復元できるのは {{megabytes}} MB までです。',
       },
       too_many_photos: {
         title: 'データが多すぎます',
         message: '保存できるのは {{megabytes}} MB までです。\n予定の写真を減らしてください。',
       },
-      unreadable: 'ファイルを開けませんでした。\n端末に保存してからお試しください。',
-      restoreFailed: '復元できず、データは元のままです。\n空き容量を確認してください。',
+      unreadable: 'ファイルを開けませんでした。\n先に端末へ保存してください。',
+      restoreFailed: '復元できませんでした。\nデータは元のままです。\n空き容量をご確認ください。',
     },
   },
 });
