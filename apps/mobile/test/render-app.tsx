@@ -1,32 +1,14 @@
-import path from 'node:path';
-
-import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 
 import type { AppContext } from '../src/data/app-context';
 import { refreshDerivedState } from '../src/jobs/derived-state';
 import { App } from '../src/root/app';
 import type { Services } from '../src/services';
+import './real-timers';
+import { routeContext } from './route-context';
 import { seedContext, type PersonalData } from './seed';
 import { createTestServices } from './test-services';
-
-// Despite its name, this lists the real route files, as Metro's `require.context` does.
-const routeContext = getMockContext(path.relative(process.cwd(), `${__dirname}/../src/app`));
-
-// The app runs on real timers, so queries and jobs settle between a test's steps, outside `act`.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-// The garbage collection timers of inactive queries must not keep the test process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timerId) => clearTimeout(timerId),
-  clearInterval: (timerId) => clearInterval(timerId),
-});
 
 /** Renders the app on the databases that `services` already holds, as a launch does. */
 export async function launchApp(services: Services, initialPath = '/'): Promise<void> {

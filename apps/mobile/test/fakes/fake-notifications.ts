@@ -13,6 +13,10 @@ export type FakeNotifications = Notifications & {
   promptAnswer: PermissionStatus;
   promptCount: number;
   hasExactAlarmPermission: boolean;
+  /** How long after its time a notification fires, as an inexact Android alarm does. */
+  deliveryDelayMs: number;
+  /** The path of the notification whose tap launched the app. */
+  launchPath: string | null;
   presented: NotificationContent[];
   /** Counts `listScheduledIds`, `schedule` and `cancel`. */
   schedulingCallCount: number;
@@ -29,11 +33,13 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     promptAnswer: 'granted',
     promptCount: 0,
     hasExactAlarmPermission: true,
+    deliveryDelayMs: 0,
+    launchPath: null,
     presented: [],
     schedulingCallCount: 0,
     listPending: () =>
       [...scheduled.values()]
-        .filter(({ fireAt }) => fireAt > clock.getNow())
+        .filter(({ fireAt }) => fireAt + notifications.deliveryDelayMs > clock.getNow())
         .sort((left, right) => left.fireAt - right.fireAt),
     tap: taps.emit,
     getPermission: async () => notifications.permission,
@@ -63,7 +69,11 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     async dismissAll() {
       notifications.presented = [];
     },
-    subscribeToTaps: taps.subscribe,
+    subscribeToTaps(listener) {
+      if (notifications.launchPath !== null) listener(notifications.launchPath);
+      notifications.launchPath = null;
+      return taps.subscribe(listener);
+    },
   };
   return notifications;
 }

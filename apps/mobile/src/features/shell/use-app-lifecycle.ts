@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAppContext } from '../../data/app-context-hooks';
@@ -7,6 +6,7 @@ import { useFormatters } from '../../i18n/i18n-provider';
 import { runOpenJobs } from '../../jobs/open-jobs';
 import { runLogged } from '../../jobs/run-logged';
 import { useInAppNotices } from './use-in-app-notices';
+import { useNotificationTaps } from './use-notification-taps';
 
 /** Connects the running app to the system: foreground, network, midnight and notification taps. */
 export function useAppLifecycle(): void {
@@ -15,6 +15,7 @@ export function useAppLifecycle(): void {
   const { t } = useFormatters();
   const today = useToday();
   useInAppNotices();
+  useNotificationTaps();
 
   useEffect(() => {
     void runLogged(context, 'notification channels', () =>
@@ -49,6 +50,4 @@ export function useAppLifecycle(): void {
       }),
     [context, network],
   );
-
-  useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications]);
 }
