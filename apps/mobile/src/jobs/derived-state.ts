@@ -1,28 +1,26 @@
-import { planReminders } from '@campus/domain/reminders/plan-reminders';
-
 import type { AppContext } from '../data/app-context';
+import { createBusScheduleLoader } from '../data/bus/bus-schedule';
 import { readLeaveReminderSources } from '../data/commute/commute-trips';
 import { readDerivedSources } from './derived-sources';
 import { updateAddedExams } from './exams/update-added-exams';
 import { updateQuests } from './quests/update-quests';
-import { createReminderScheduler } from './reminders/reminder-scheduler';
+import { createReminderUpdater } from './reminders/reminder-updater';
 import { runLogged } from './run-logged';
 import { createSerialRunner } from './serial-runner';
 import { createWidgetUpdater } from './widget/widget-updater';
 
 function subscribeDerivedState(context: AppContext): () => Promise<void> {
-  const reminderScheduler = createReminderScheduler(context.services.notifications);
+  const reminderUpdater = createReminderUpdater(context.services.notifications);
   const updateWidget = createWidgetUpdater(context.services.widget);
+  const loadBusSchedule = createBusScheduleLoader(context);
 
   async function applyDerivedState(): Promise<void> {
     // A moved exam changes its event, from which the reminders and the widget are computed.
     await runLogged(context, 'exams', () => updateAddedExams(context));
     const sources = await readDerivedSources(context);
-    const { formatters, now } = sources;
     await runLogged(context, 'reminders', async () => {
-      const commute = await readLeaveReminderSources(context, sources.settings);
-      const reminders = planReminders({ ...sources, commute }, now);
-      await reminderScheduler.applyReminders(reminders, formatters, now);
+      const commute = await readLeaveReminderSources(context, sources.settings, loadBusSchedule);
+      await reminderUpdater.updateReminders({ ...sources, commute });
     });
     await runLogged(context, 'widget', () => updateWidget(sources));
     await runLogged(context, 'quests', () => updateQuests(context));
@@ -30,7 +28,7 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
 
   const refresh = createSerialRunner(() => runLogged(context, 'derived state', applyDerivedState));
   context.changes.subscribe(([scope]) => {
-    if (scope === 'permissions') reminderScheduler.invalidate();
+    if (scope === 'permissions') reminderUpdater.invalidate();
     void refresh();
   });
   return refresh;
