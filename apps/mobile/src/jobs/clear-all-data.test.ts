@@ -59,3 +59,16 @@ it('clears the widget', async () => {
     /Information Theory|Band practice/,
   );
 });
+
+it('deletes the photos when the disk is too full to rebuild personal.db', async () => {
+  const services = createHeadlessServices();
+  await services.photos.pickPhoto('camera');
+  const context = await seedContext(services);
+  services.sql.setFault(({ statement }) =>
+    statement === 'vacuum' ? new Error('database or disk is full') : null,
+  );
+
+  await expect(clearAllData(context)).rejects.toThrow('disk is full');
+
+  expect(services.photos.files.size).toBe(0);
+});

@@ -13,8 +13,6 @@ export async function clearAllData(context: AppContext): Promise<void> {
   await writePersonalData(context, async (transaction) => {
     for (const tableName of PERSONAL_TABLE_NAMES) await transaction.deleteFrom(tableName).execute();
   });
-  // Deleted rows remain readable in the file's free pages until it is rebuilt.
-  await sql`vacuum`.execute(context.personalDatabase);
   // These documents reveal which stops and buses the student uses.
   await writeCachedData(context, COMMUTE_TRIPS_RESOURCE, (transaction) =>
     transaction
@@ -31,4 +29,7 @@ export async function clearAllData(context: AppContext): Promise<void> {
   await refreshDerivedState(context);
   for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
   await notifications.dismissAll();
+  // Deleted rows remain readable in the file's free pages until it is rebuilt. This comes last
+  // because it needs free disk space.
+  await sql`vacuum`.execute(context.personalDatabase);
 }
