@@ -5,6 +5,7 @@ const settings = {
   selectedStopName: '平砂学生宿舎前',
   favoriteStopNames: ['平砂学生宿舎前', '第三エリア前', 'つくばセンター'],
 };
+const SCHEDULE_READ_PATTERN = 'from "documents" where "key" = ';
 const NO_ALERT = { hasAlert: false };
 
 function getTripRoute(gtfsTripId: string, stopSequence: number): string {
@@ -33,6 +34,12 @@ export const states: ScreenStates = {
     settings,
     bus: { hasRealtimeFeed: false, timetableEndDate: '2026-12-31' },
   },
+  loading: { route, statementFault: { pattern: SCHEDULE_READ_PATTERN, fault: 'hang' } },
+  failure: {
+    route,
+    statementFault: { pattern: SCHEDULE_READ_PATTERN, fault: 'fail' },
+    expectedError: /SQLITE_FULL/,
+  },
   'stop-picker': { route: '/bus-stops', settings: { ...settings, homeStopName: '平砂学生宿舎前' } },
   'stop-search': {
     route: '/bus-stops',
@@ -45,7 +52,7 @@ export const states: ScreenStates = {
     steps: ({ fill }) => fill('バス停を検索', 'Search stops', 'Shibuya'),
   },
   'home-stop-picker': {
-    route: '/bus-stops?purpose=home',
+    route: '/home-stop',
     settings: { homeStopName: '追越学生宿舎前' },
   },
   'trip-detail': { route: getTripRoute('clockwise-weekday-0950', 7) },

@@ -12,7 +12,7 @@ function searchFor(japanese: string, english = japanese): Steps {
 export const states: ScreenStates = {
   results: { ...SEARCH, steps: searchFor('ぷろぐらみんぐ', 'programming') },
   initial: SEARCH,
-  browse: { ...SEARCH, steps: ({ tap }) => tap('秋Cの授業を一覧で見る', 'Browse Fall C') },
+  browse: { ...SEARCH, steps: ({ tap }) => tap('秋Cの授業一覧', 'Browse Fall C') },
   filters: {
     ...SEARCH,
     route: '/course-search?day=3&period=3',

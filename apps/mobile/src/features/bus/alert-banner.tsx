@@ -6,6 +6,7 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -13,6 +14,7 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
 import { useBusFormatters } from './bus-formatters';
 
 type AlertProps = { index: ScheduleIndex; alert: BusAlert };
@@ -66,9 +68,15 @@ export function AlertBanner({ index, alert }: AlertProps) {
         title={title}
         footer={<Button variant="secondary" label={t('common.close')} onPress={closeSheet} />}
       >
-        {description !== '' && <Text selectable>{description}</Text>}
+        {description !== '' && (
+          <Text selectable style={styles.description}>
+            {description}
+          </Text>
+        )}
         <AlertScope index={index} alert={alert} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ description: { paddingHorizontal: SPACING.xs } });

@@ -33,8 +33,26 @@ export function NoDepartures() {
   );
 }
 
+type ExpiredFeedNoticeProps = { feed: Board['expiredFeeds'][number]; hasDepartures: boolean };
+
+/** A banner above another operator's departures, and otherwise the whole board. */
+function ExpiredFeedNotice({ feed, hasDepartures }: ExpiredFeedNoticeProps) {
+  const { t, formatName, formatTimetableDate } = useBusFormatters();
+  const title = t('bus.expired');
+  const message = t('bus.expiredMessage', {
+    operator: formatName(feed),
+    date: formatTimetableDate(feed.endDate),
+  });
+  return hasDepartures ? (
+    <Banner tone="warning" icon={CalendarXIcon} title={title} message={message} />
+  ) : (
+    <EmptyState tint="warning" icon={CalendarXIcon} title={title} hint={message} />
+  );
+}
+
 export function BoardContent({ index, board, status }: BoardContentProps) {
   const { t, formatName, formatTimetableDate } = useBusFormatters();
+  const hasDepartures = board.directions.length > 0;
   const sources = board.feeds.map((feed) =>
     t('bus.timetableSource', {
       operator: formatName(feed),
@@ -46,16 +64,7 @@ export function BoardContent({ index, board, status }: BoardContentProps) {
   return (
     <>
       {board.expiredFeeds.map((feed) => (
-        <Banner
-          key={feed.id}
-          tone="warning"
-          icon={CalendarXIcon}
-          title={t('bus.expired')}
-          message={t('bus.expiredMessage', {
-            operator: formatName(feed),
-            date: formatTimetableDate(feed.endDate),
-          })}
-        />
+        <ExpiredFeedNotice key={feed.id} feed={feed} hasDepartures={hasDepartures} />
       ))}
       {board.hasServiceEnded && (
         <Banner
@@ -71,7 +80,7 @@ export function BoardContent({ index, board, status }: BoardContentProps) {
       {board.directions.map((direction) => (
         <DirectionCard key={direction.key} index={index} direction={direction} now={status.now} />
       ))}
-      {board.directions.length === 0 && <NoDepartures />}
+      {!hasDepartures && board.expiredFeeds.length === 0 && <NoDepartures />}
       <View>
         {footnotes.map((footnote) => (
           <Text key={footnote} variant="caption" color="textSecondary" align="center">

@@ -46,6 +46,11 @@ describe('the board', () => {
     expect(await screen.findByText('Delays may be outdated')).toBeVisible();
   });
 
+  it('counts down in hours to a bus that is over 99 minutes away', async () => {
+    await renderBus(({ clock }) => clock.setNow(toInstant('2027-01-26', '03:00')));
+    expect(await screen.findAllByText(/^3 h \d+ min$/)).not.toHaveLength(0);
+  });
+
   it('says when service has ended', async () => {
     await renderBus(({ clock }) => clock.setNow(toInstant('2027-01-26', '23:30')));
     expect(await screen.findByText('No more buses today')).toBeVisible();
@@ -54,6 +59,12 @@ describe('the board', () => {
   it('says when the timetable has expired', async () => {
     await renderBus(({ clock }) => clock.setNow(toInstant('2051-01-10', '09:00')));
     expect(await screen.findByText('This timetable has expired')).toBeVisible();
+  });
+
+  it('does not suggest another stop when the timetable has expired', async () => {
+    await renderBus(({ clock }) => clock.setNow(toInstant('2051-01-10', '09:00')));
+    await screen.findByText('This timetable has expired');
+    expect(screen.queryByText('Try another stop nearby.')).toBeNull();
   });
 
   it("opens an alert's detail", async () => {
@@ -145,7 +156,7 @@ describe('the stop picker', () => {
   });
 
   it('sets only the home stop when that is its purpose', async () => {
-    const { context, user } = await renderApp({ path: '/bus-stops?purpose=home' });
+    const { context, user } = await renderApp({ path: '/home-stop' });
     await user.press(await screen.findByRole('radio', { name: /^Kasuga Area/ }));
     await waitFor(async () =>
       expect(await readSettings(context.personalDatabase)).toMatchObject({
@@ -168,7 +179,7 @@ describe('the nearest stop', () => {
       location.permission = 'denied';
     });
     await user.press(await findButton('Show the nearest stop'));
-    expect(await screen.findByText('Allow location to find the nearest stop')).toBeOnTheScreen();
+    expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
   });
 });
 

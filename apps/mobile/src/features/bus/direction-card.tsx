@@ -36,7 +36,7 @@ export function DirectionCard({ index, direction, now }: DirectionCardProps) {
         subtitle={subtitle}
         leading={<RouteTile index={index} route={route} />}
         trailing={isExpandable && <Icon icon={chevron} size={18} color="textSecondary" />}
-        accessibilityLabel={[title, subtitle, action].join(', ')}
+        accessibilityLabel={isExpandable ? [title, subtitle, action].join(', ') : undefined}
         onPress={isExpandable ? () => setIsExpanded(!isExpanded) : undefined}
       />
       {visibleDepartures.map((departure) => (

@@ -47,7 +47,7 @@ export function HomeStopCard({ stopGroups, isPickingHome }: HomeStopCardProps) {
           leading={tile}
           title={t('bus.picker.homeTitle')}
           subtitle={homeName}
-          onPress={() => router.push('/bus-stops?purpose=home')}
+          onPress={() => router.navigate('/home-stop')}
         />
       )}
     </ListGroup>

@@ -16,7 +16,7 @@ import { BoardContent } from './board-content';
 import { useBusFormatters } from './bus-formatters';
 import { NearestStopButton } from './nearest-stop-button';
 import { useRealtimeStatus } from './realtime-status';
-import { StatusBanner } from './status-banner';
+import { RealtimeBanner } from './realtime-banner';
 import { StopChips } from './stop-chips';
 
 export function StopBoard({ schedule, stop }: { schedule: LoadedBusSchedule; stop: StopGroup }) {
@@ -64,7 +64,7 @@ export function StopBoard({ schedule, stop }: { schedule: LoadedBusSchedule; sto
       toolbar={<StopChips stopGroups={schedule.stopGroups} selectedStop={stop} />}
       onRefresh={refreshBoard}
     >
-      <StatusBanner status={status} onRetry={refreshBoard} />
+      <RealtimeBanner status={status} onRetry={refreshBoard} />
       <BoardContent key={stop.name} index={schedule.index} board={board} status={status} />
     </TabScreen>
   );

@@ -15,6 +15,7 @@ import { useSettings } from '../../data/settings/settings-hooks';
 import { Chip, ChipRow } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { ListGroup, ListGroupItem } from '../../ui/list-group';
+import { RecycledCell } from '../../ui/recycled-cell';
 import { Section, SectionHeader } from '../../ui/section';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useBusFormatters } from './bus-formatters';
@@ -86,6 +87,7 @@ export function StopList({ schedule, query, isPickingHome, onSelect }: StopListP
     <FlashList
       key={isSearching ? 'search' : 'browse'}
       data={stops}
+      CellRendererComponent={RecycledCell}
       keyExtractor={(stop) => stop.name}
       renderItem={({ item, index: stopIndex }) => (
         <ListGroupItem isFirst={stopIndex === 0} isLast={stopIndex === stops.length - 1}>

@@ -1,5 +1,4 @@
 import type { StopGroup } from '@campus/domain/bus/stop-groups';
-import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +11,8 @@ import { SearchField } from '../../ui/search-field';
 import { StackScreen } from '../../ui/stack-screen';
 import { StopList } from './stop-list';
 
-/** Selects the Bus tab's stop, or the home stop when `purpose` is `home`. */
-export function StopPickerScreen() {
+function StopPicker({ isPickingHome }: { isPickingHome: boolean }) {
   const { t } = useTranslation();
-  const isPickingHome = useLocalSearchParams<{ purpose?: string }>().purpose === 'home';
   const scheduleQuery = useBusScheduleQuery();
   const { mutate: saveSettings, isSuccess: isClosing } = useAppMutation(updateSettings);
   const [searchText, setSearchText] = useState('');
@@ -29,6 +26,7 @@ export function StopPickerScreen() {
 
   return (
     <StackScreen
+      navigation="close"
       title={t(isPickingHome ? 'bus.picker.homeTitle' : 'bus.picker.title')}
       isScrollable={scheduleQuery.data === undefined}
       toolbar={
@@ -52,4 +50,13 @@ export function StopPickerScreen() {
       </QueryState>
     </StackScreen>
   );
+}
+
+/** Selects the stop of the Bus tab. */
+export function StopPickerScreen() {
+  return <StopPicker isPickingHome={false} />;
+}
+
+export function HomeStopPickerScreen() {
+  return <StopPicker isPickingHome />;
 }

@@ -10,7 +10,7 @@ import { QueryState } from '../../ui/query-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { AlertBanner } from './alert-banner';
 import { useRealtimeStatus } from './realtime-status';
-import { StatusBanner } from './status-banner';
+import { RealtimeBanner } from './realtime-banner';
 import { TripStopList } from './trip-stop-list';
 import { TripSummary } from './trip-summary';
 
@@ -53,7 +53,7 @@ function TripDetail({ index }: { index: ScheduleIndex }) {
   const refreshTrip = () => Promise.all([trip.refresh(), alerts.refresh()]);
   return (
     <StackScreen title={t('bus.trip.title')} onRefresh={refreshTrip}>
-      <StatusBanner status={status} onRetry={refreshTrip} />
+      <RealtimeBanner status={status} onRetry={refreshTrip} />
       <TripSummary
         index={index}
         timeline={timeline}

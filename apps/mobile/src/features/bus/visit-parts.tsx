@@ -64,7 +64,7 @@ export function VisitSummary({ visit, now }: VisitProps) {
   );
 }
 
-/** The minutes until the bus leaves, or its date when that is far off. */
+/** The time until the bus leaves, or its date when that is far off and on another day. */
 export function VisitCountdown({ visit, now }: VisitProps) {
   const { t, formatRelativeDate } = useBusFormatters();
   const tone = getTone({ visit, now });
@@ -73,9 +73,11 @@ export function VisitCountdown({ visit, now }: VisitProps) {
 
   if (!isServed(visit)) return null;
   if (minuteCount > MAX_COUNTDOWN_MINUTES) {
+    const date = toLocalDate(getDisplayedTime(visit));
+    const duration = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
     return (
-      <Text variant="label" color="textSecondary">
-        {formatRelativeDate(toLocalDate(getDisplayedTime(visit)), now)}
+      <Text variant="label" color="textSecondary" isTabular>
+        {date === toLocalDate(now) ? t('bus.hoursUntil', duration) : formatRelativeDate(date, now)}
       </Text>
     );
   }

@@ -52,6 +52,7 @@ export function PasswordField({ control, isEditable, onSubmit }: FieldProps) {
       onChangeText={onChange}
       error={fieldState.invalid ? t('lms.passwordRequired') : undefined}
       label={t('lms.password')}
+      placeholder={t('lms.passwordPlaceholder')}
       isLabelVisible
       icon={LockKeyholeIcon}
       editable={isEditable}

@@ -181,11 +181,11 @@ describe('location', () => {
   });
 
   it.each([
-    [{ kind: 'permission_denied' }, 'Allow location access to see where you are.'],
-    [{ kind: 'unavailable' }, 'Couldn’t find your location.'],
+    [{ kind: 'permission_denied' }, 'Location access is off'],
+    [{ kind: 'unavailable' }, 'Couldn’t find your location'],
     [
       { kind: 'found', coordinates: { lat: 35.68, lng: 139.77 } },
-      'You’re outside the area of the map.',
+      'You’re outside the area of the map',
     ],
   ] as const)('explains the result %j', async (result, expectedText) => {
     const { user, services } = await renderFood();
@@ -203,7 +203,7 @@ describe('network', () => {
 
     await act(async () => services.network.setOnline(false));
 
-    expect(await screen.findByText('Data from Jan 26')).toBeOnTheScreen();
+    expect(await screen.findByText('Showing data from Jan 26.')).toBeOnTheScreen();
     expect(screen.getByText('Noodle House')).toBeOnTheScreen();
   });
 

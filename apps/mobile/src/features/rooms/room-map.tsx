@@ -17,7 +17,8 @@ import { MapPin } from '../../ui/map-pin';
 import { createThemedStyles, useTheme } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 
-const BUILDING_ZOOM = 15.4;
+// Just above the zoom at which building names appear, to keep the nearest stop in view.
+const BUILDING_ZOOM = 15.1;
 const NO_PADDING = { top: 0, bottom: 0 };
 
 type RoomMapProps = { building: Building; stop: StopGroup | null };

@@ -11,7 +11,7 @@ import { QueryState } from '../../ui/query-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { LocatedRoomView } from './located-room-view';
-import { BuildingDownloadState, UnknownRoomState } from './room-states';
+import { BuildingDownloadState, RoomSkeleton, UnknownRoomState } from './room-states';
 
 export function RoomScreen() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function RoomScreen() {
       toolbar={roomChips}
       isScrollable={location.kind === 'unknown'}
     >
-      <QueryState query={buildingsQuery}>
+      <QueryState query={buildingsQuery} skeleton={<RoomSkeleton />}>
         {({ fetchedAt }) => {
           if (fetchedAt === null) return <BuildingDownloadState />;
           if (location.kind === 'unknown') return <UnknownRoomState roomName={roomName} />;

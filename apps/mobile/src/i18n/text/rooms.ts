@@ -20,9 +20,9 @@ export const roomsText = defineText({
     directions: '道順を見る',
     mapFailed: '地図を読み込めませんでした',
     unknown: '「{{room}}」の場所がわかりません',
-    unknownHint: '「3A204」のように、建物と番号でできた教室名なら地図で見られます。',
+    unknownHint: '「3A204」のような教室名なら\n地図で見られます。',
     noRoom: '教室が設定されていません',
-    downloadFailed: '建物の情報を読み込めませんでした',
+    downloadFailed: '建物の情報を取得できません',
     downloadHint: '一度読み込めば、オフラインでも使えます。',
   },
 });

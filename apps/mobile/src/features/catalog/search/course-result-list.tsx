@@ -12,6 +12,7 @@ import { useFormatters } from '../../../i18n/i18n-provider';
 import { useAddCourse } from '../../../shared/use-add-course';
 import { Button } from '../../../ui/button';
 import { ListGroupItem } from '../../../ui/list-group';
+import { RecycledCell } from '../../../ui/recycled-cell';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
 import { CatalogStatus } from './catalog-status';
 import { CourseResultRow } from './course-result-row';
@@ -47,6 +48,7 @@ export function CourseResultList(props: CourseResultListProps) {
       <FlashList
         ref={listRef}
         data={courses}
+        CellRendererComponent={RecycledCell}
         keyExtractor={(course) => course.id}
         renderItem={({ item, index }) => (
           <CourseResultItem

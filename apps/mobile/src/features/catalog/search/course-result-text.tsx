@@ -5,6 +5,7 @@ import { createContext, use } from 'react';
 
 import { useFormatters } from '../../../i18n/i18n-provider';
 import { Text, type TextVariant } from '../../../ui/text';
+import { useIsLargeText } from '../../../ui/text-scale';
 
 /** A context, so that a keystroke renders the text of each row and not its badges and buttons. */
 export const SearchQueryContext = createContext(parseSearchQuery(''));
@@ -12,6 +13,7 @@ export const SearchQueryContext = createContext(parseSearchQuery(''));
 export function CourseResultText({ course }: { course: Course }) {
   const query = use(SearchQueryContext);
   const { t, formatCourseTitle, formatCredits } = useFormatters();
+  const isLargeText = useIsLargeText();
   const separator = t('format.separator');
 
   const title = formatCourseTitle(course);
@@ -33,7 +35,7 @@ export function CourseResultText({ course }: { course: Course }) {
           <HighlightedText variant="secondary" text={otherTitle} />
         </Text>
       )}
-      <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+      <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
         <HighlightedText variant="secondary" text={course.code} />
         {separator + formatCredits(course.credits)}
         {course.instructor !== '' && separator}

@@ -6,10 +6,10 @@ import { Banner } from '../../ui/banner';
 import { useBusFormatters } from './bus-formatters';
 import type { RealtimeStatus } from './realtime-status';
 
-type StatusBannerProps = { status: RealtimeStatus; onRetry: () => void };
+type RealtimeBannerProps = { status: RealtimeStatus; onRetry: () => void };
 
 /** Renders nothing while the data is current. */
-export function StatusBanner({ status, onRetry }: StatusBannerProps) {
+export function RealtimeBanner({ status, onRetry }: RealtimeBannerProps) {
   const { t, formatUpdateTime } = useBusFormatters();
   const { kind, updatedAt, hasDelays, now } = status;
 
@@ -21,7 +21,7 @@ export function StatusBanner({ status, onRetry }: StatusBannerProps) {
   return (
     <Banner
       icon={kind === 'offline' ? WifiOffIcon : CloudOffIcon}
-      title={t(kind === 'offline' ? 'bus.offline' : 'bus.refreshFailed')}
+      title={t(kind === 'offline' ? 'common.offline' : 'common.refreshFailed')}
       message={t(hasDelays ? 'bus.showingLastDelays' : 'bus.showingTimetable')}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />

@@ -1,0 +1,1 @@
+export { HomeStopPickerScreen as default } from '../features/bus/stop-picker-screen';
