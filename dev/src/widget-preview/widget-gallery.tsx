@@ -7,6 +7,7 @@ import type { ColorScheme } from '@campus/mobile/src/ui/tokens';
 import { loadIosLayout } from '@campus/mobile/test/load-ios-layout';
 import type { WidgetFamily } from 'expo-widgets';
 import type { CSSProperties, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AndroidTree } from './android-tree';
 import { SWIFT_UI_GLOBALS } from './swift-ui-globals';
@@ -23,7 +24,7 @@ const GALLERY_STYLE: CSSProperties = {
   flexWrap: 'wrap',
   justifyContent: 'center',
   alignContent: 'center',
-  gap: '14px 22px',
+  gap: '14px 16px',
   minHeight: '100%',
   maxWidth: 400,
   boxSizing: 'border-box',
@@ -32,6 +33,13 @@ const GALLERY_STYLE: CSSProperties = {
   color: 'white',
   fontSize: 15,
 };
+
+// In points, from Apple's Human Interface Guidelines.
+const WIDGET_SIZES = {
+  regular: { small: 158, mediumWidth: 338 },
+  narrow: { small: 141, mediumWidth: 292 },
+};
+const REGULAR_MIN_SCREEN_WIDTH = 360;
 
 type FrameProps = {
   label: string;
@@ -56,6 +64,9 @@ type WidgetGalleryProps = { snapshot: WidgetSnapshot; now: Instant; colorScheme:
 
 /** Draws both platforms' real layout code at each size. Fonts and text fitting are approximate. */
 export function WidgetGallery({ snapshot, now, colorScheme }: WidgetGalleryProps) {
+  const isNarrow = useWindowDimensions().width < REGULAR_MIN_SCREEN_WIDTH;
+  const { small, mediumWidth } = isNarrow ? WIDGET_SIZES.narrow : WIDGET_SIZES.regular;
+
   function drawIos(widgetFamily: WidgetFamily) {
     return renderIosLayout(buildIosWidgetProps(snapshot, now), {
       widgetFamily,
@@ -78,20 +89,20 @@ export function WidgetGallery({ snapshot, now, colorScheme }: WidgetGalleryProps
 
   return (
     <div style={{ ...GALLERY_STYLE, background: WALLPAPERS[colorScheme] }}>
-      <Frame label="iOS small" width={158} height={158} radius={24}>
+      <Frame label="iOS small" width={small} height={small} radius={24}>
         {drawIos('systemSmall')}
       </Frame>
-      {drawAndroid('Android 2 × 2', 158, 158)}
-      <Frame label="iOS medium" width={338} height={158} radius={24}>
+      {drawAndroid('Android 2 × 2', small, small)}
+      <Frame label="iOS medium" width={mediumWidth} height={small} radius={24}>
         {drawIos('systemMedium')}
       </Frame>
-      {drawAndroid('Android 4 × 2', 338, 180)}
+      {drawAndroid('Android 4 × 2', mediumWidth, small + 22)}
       <Frame label="iOS lock screen" width={160} height={110}>
         {drawIos('accessoryRectangular')}
       </Frame>
       {drawAndroid('Android smallest', 110, 110)}
       <Frame label="iOS lock screen, inline" width={257} height={18}>
-        {drawIos('accessoryInline')}
+        <div style={{ minWidth: 0 }}>{drawIos('accessoryInline')}</div>
       </Frame>
     </div>
   );

@@ -27,7 +27,7 @@ export function WidgetPanelSection({ preview }: { preview: Preview }) {
           <WidgetGallery snapshot={snapshot} now={now} colorScheme={colorScheme} />
           <button
             autoFocus
-            style={{ position: 'absolute', top: 8, right: 8 }}
+            style={{ position: 'fixed', bottom: 8, right: 8 }}
             onClick={() => setIsOpen(false)}
           >
             Back

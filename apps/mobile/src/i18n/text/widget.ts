@@ -21,7 +21,7 @@ export const widgetText = defineText({
       exam: { tomorrow: '明日の試験', upcoming: '次の試験', started: '試験中' },
     },
     substituteDay: '{{weekday}}授業',
-    dueToday: '今日締切の課題 {{total}}件',
+    dueToday: '今日締め切り {{total}}件',
     noClasses: '次の授業は\nありません',
     noLaterItems: 'このあとの予定なし',
     noRoom: '教室未設定',

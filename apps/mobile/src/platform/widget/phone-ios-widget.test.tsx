@@ -98,7 +98,7 @@ it("marks tomorrow's class in the inline lock screen widget", async () => {
 
   await renderWidget(sources, { widgetFamily: 'accessoryInline' });
 
-  expect(listPropValues('text')).toEqual(['Tomorrow 12:15 · 3A202 Information Theory']);
+  expect(listPropValues('text')).toEqual(['Tomorrow 12:15 · 3A202 · Information Theory']);
 });
 
 it('opens the course when tapped', async () => {

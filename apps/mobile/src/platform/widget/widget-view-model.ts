@@ -98,7 +98,7 @@ function buildItemViewModel(
     primaryText,
     secondaryText,
     summary,
-    singleLineText: `${dayPrefix}${summary} ${item.title}`,
+    singleLineText: `${dayPrefix}${summary} · ${item.title}`,
     dateText: day.dateText,
     laterRows: laterItems.map((laterItem) => ({
       title: laterItem.title,
