@@ -15,6 +15,7 @@ import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { EmptyState } from '../../ui/empty-state';
 import { ListGroupItem } from '../../ui/list-group';
 import { QueryState } from '../../ui/query-state';
+import { RecycledCell } from '../../ui/recycled-cell';
 import { StackScreen } from '../../ui/stack-screen';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
@@ -56,13 +57,14 @@ function CompletedList({ assignments }: { assignments: readonly Assignment[] }) 
   return (
     <FlashList
       data={assignments}
+      CellRendererComponent={RecycledCell}
       keyExtractor={(assignment) => assignment.id}
       renderItem={({ item: assignment, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === assignments.length - 1}>
           <AssignmentSummary
             assignment={assignment}
             {...findCourse(assignment)}
-            onOpen={() => router.push(getAssignmentPath(assignment.id))}
+            onOpen={() => router.navigate(getAssignmentPath(assignment.id))}
             onToggleDone={() => setDone({ assignment, isDone: false })}
             isStacked
             status={<CompletionStatus assignment={assignment} />}

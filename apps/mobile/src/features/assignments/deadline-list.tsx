@@ -1,5 +1,6 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
 import {
+  getLastRegroupTime,
   groupOpenAssignments,
   type DeadlineGroup,
   type DeadlineGroupName,
@@ -9,8 +10,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '../../data/device-hooks';
+import { useClockValue } from '../../data/device-hooks';
 import { ListGroupItem } from '../../ui/list-group';
+import { RecycledCell } from '../../ui/recycled-cell';
 import { SectionHeader } from '../../ui/section';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useRefreshControl } from '../../ui/use-refresh-control';
@@ -47,7 +49,8 @@ type DeadlineListProps = {
 export function DeadlineList({ assignments, header, footer, onRefresh }: DeadlineListProps) {
   const findCourse = useCourseLookup();
   const refreshControl = useRefreshControl(onRefresh);
-  const items = groupOpenAssignments(assignments, useNow()).flatMap(listGroupItems);
+  const regroupTime = useClockValue((now) => getLastRegroupTime(assignments, now));
+  const items = groupOpenAssignments(assignments, regroupTime).flatMap(listGroupItems);
 
   return (
     <FlashList
@@ -61,6 +64,7 @@ export function DeadlineList({ assignments, header, footer, onRefresh }: Deadlin
           <GroupRow item={item} course={findCourse(item.assignment)} />
         )
       }
+      CellRendererComponent={RecycledCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       // A new item at the top must come into view instead of being inserted above it.

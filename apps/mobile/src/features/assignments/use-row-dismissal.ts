@@ -15,8 +15,6 @@ import { EXIT_TIMING, RADII, SPRING } from '../../ui/tokens';
 
 const DISMISS_DISTANCE = 96;
 const ACTIVATION_DISTANCE = 12;
-// FlashList throws on a layout event of a removed row, so the collapse must be measured first.
-const LAYOUT_DELAY_MS = 50;
 
 type RowDismissal = {
   swipeGesture: PanGesture;
@@ -25,7 +23,6 @@ type RowDismissal = {
   actionStyle: AnimatedStyle<ViewStyle>;
   measureContent: (event: LayoutChangeEvent) => void;
   dismissRow: () => void;
-  /** True when the latest touch was a swipe, whose release must not count as a press. */
   wasSwiped: () => boolean;
 };
 
@@ -58,7 +55,7 @@ export function useRowDismissal(
   }
 
   function reportDismissal() {
-    setTimeout(() => onDismiss(restoreRow), LAYOUT_DELAY_MS);
+    onDismiss(restoreRow);
   }
 
   function dismissRow() {
