@@ -5,9 +5,9 @@ import { Button } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { useIsLargeText } from './text-scale';
 import { getTintTextColor, useTheme, type Tone } from './theme';
 import { RADII, SPACING } from './tokens';
+import { useIsNarrow } from './use-is-narrow';
 
 type BannerProps = { tone?: Tone; icon: IconComponent; title: string; message?: string } & (
   | { action?: { label: string; onPress: () => void }; onPress?: undefined }
@@ -16,7 +16,7 @@ type BannerProps = { tone?: Tone; icon: IconComponent; title: string; message?: 
 
 export function Banner({ tone = 'neutral', icon, title, message, action, onPress }: BannerProps) {
   const { tints } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const color = tone === 'neutral' ? 'text' : tone;
   const style = [styles.banner, { backgroundColor: tints[tone].fill }];
 
@@ -25,7 +25,7 @@ export function Banner({ tone = 'neutral', icon, title, message, action, onPress
       {...action}
       size="small"
       variant={tone === 'neutral' ? 'plain' : tone === 'danger' ? 'dangerSurface' : 'surface'}
-      style={isLargeText && styles.stackedAction}
+      style={isNarrow && styles.stackedAction}
     />
   );
   const content = (
@@ -40,9 +40,9 @@ export function Banner({ tone = 'neutral', icon, title, message, action, onPress
             {message}
           </Text>
         )}
-        {isLargeText && actionButton}
+        {isNarrow && actionButton}
       </View>
-      {!isLargeText && actionButton}
+      {!isNarrow && actionButton}
     </>
   );
 

@@ -10,6 +10,7 @@ import { Pressable } from './pressable';
 import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
+import { SheetToastHost } from './toast-host';
 import { RADII, SCREEN_MARGIN, SPACING } from './tokens';
 import { useSheetMotion } from './use-sheet-motion';
 
@@ -51,6 +52,7 @@ function SheetPanel({
   return (
     <SheetWindow label={title} onRequestClose={onClose}>
       <GestureHandlerRootView
+        testID="sheet"
         aria-hidden={!isOpen}
         onAccessibilityEscape={onClose}
         style={[styles.fill, !isOpen && styles.closing]}
@@ -94,6 +96,7 @@ function SheetPanel({
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        {isOpen && <SheetToastHost />}
       </GestureHandlerRootView>
     </SheetWindow>
   );

@@ -12,7 +12,7 @@ import { Pressable } from './pressable';
 import { TAB_BAR_HEIGHT } from './tab-bar';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { clearToastQueue, type ToastContent } from './toast';
+import { clearToastQueue, redisplayToast, type ToastContent } from './toast';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from './tokens';
 
 const TOAST_CONFIG = {
@@ -20,20 +20,31 @@ const TOAST_CONFIG = {
     isVisible && <ToastMessage {...props} />,
 };
 
-export function ToastHost() {
+function ToastOutlet({ position }: { position: 'top' | 'bottom' }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  useEffect(() => clearToastQueue, []);
 
-  const toast = (
+  return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
-      position="bottom"
+      position={position}
+      topOffset={insets.top + SPACING.sm}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + SPACING.lg}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 200 }}
     />
   );
+}
+
+/** A sheet's window covers the `ToastHost`, so this shows the toasts while the sheet is open. */
+export function SheetToastHost() {
+  useEffect(() => redisplayToast, []);
+  return <ToastOutlet position="top" />;
+}
+
+export function ToastHost() {
+  useEffect(() => clearToastQueue, []);
+  const toast = <ToastOutlet position="bottom" />;
 
   // iOS draws native modal screens above the root view.
   if (Platform.OS !== 'ios') return toast;

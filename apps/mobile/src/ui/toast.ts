@@ -13,14 +13,23 @@ export type ToastContent = {
   isError?: boolean;
 };
 
-let isToastVisible = false;
+let visibleToast: ToastContent | null = null;
 let queuedToasts: ToastContent[] = [];
 
 /** Replaces the visible toast. */
 export function showToast(content: ToastContent): void {
-  const isExtended = content.action !== undefined || content.isError === true;
-  isToastVisible = true;
   AccessibilityInfo.announceForAccessibility(content.message);
+  displayToast(content);
+}
+
+/** Shows the visible toast again, in the most recently mounted host. */
+export function redisplayToast(): void {
+  if (visibleToast) displayToast(visibleToast);
+}
+
+function displayToast(content: ToastContent): void {
+  const isExtended = content.action !== undefined || content.isError === true;
+  visibleToast = content;
   Toast.show({
     type: 'message',
     props: content,
@@ -35,17 +44,17 @@ export function showErrorToast(message: string): void {
 
 /** Waits for the visible toast, so that a background event never replaces an undo action. */
 export function queueToast(content: ToastContent): void {
-  if (isToastVisible) queuedToasts.push(content);
+  if (visibleToast) queuedToasts.push(content);
   else showToast(content);
 }
 
 export function clearToastQueue(): void {
-  isToastVisible = false;
+  visibleToast = null;
   queuedToasts = [];
 }
 
 function showNextToast(): void {
-  isToastVisible = false;
+  visibleToast = null;
   const nextToast = queuedToasts.shift();
   if (nextToast) showToast(nextToast);
 }

@@ -115,7 +115,9 @@ export const RADII = { cell: 10, tile: 14, banner: 16, card: 20, sheet: 28, caps
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_TEXT_SCALE = 2;
-export const FLOATING_SHADOW = '0 2px 10px rgba(23, 21, 31, 0.16)';
+/** The white ring marks the edge on a dark background, where the shadow is invisible. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.16), 0 2px 10px rgba(23, 21, 31, 0.16)';
 
 /** Reanimated completes these immediately when the system reduces motion. */
 export const SPRING = { duration: 250, dampingRatio: 1 } as const;
