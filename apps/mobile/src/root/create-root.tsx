@@ -3,8 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Services } from '../services';
 import { App } from './app';
-
-const routeContext = require.context('../app', true, /\.tsx$/);
+import { routeContext } from './route-context';
 
 /** Does no work until the component mounts, because headless launches also call it. */
 export function createRoot(services: Services): ComponentType {

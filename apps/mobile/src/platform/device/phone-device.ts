@@ -5,7 +5,7 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 
 import type { Clock } from '../clock/clock';
 import { getErrorMessage, type Logger } from '../logger/logger';
@@ -25,7 +25,7 @@ function getDirectionsUrl({ lat, lng }: Coordinates): string {
 }
 
 // iOS is `inactive` under a system dialog or Control Center, with the app still on screen.
-function isForegroundState(state: AppStateStatus): boolean {
+function isForegroundState(state: typeof AppState.currentState): boolean {
   return state !== 'background';
 }
 
