@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { buildCourse, buildRegistration, buildSchedule } from '../../test/builders.ts';
-import { findConflicts } from './conflicts.ts';
+import { findConflicts, findNewConflicts } from './conflicts.ts';
 
 const registration = buildRegistration();
 
@@ -30,4 +30,29 @@ it('ignores the same slot in another academic year', () => {
 it('compares with the overridden slots of a registration', () => {
   const moved = buildRegistration({ scheduleOverride: [buildSchedule(['fall_C'], { 1: [1] })] });
   expect(findConflicts(buildCourse({ code: 'X' }), [moved])).toEqual([]);
+});
+
+describe('findNewConflicts', () => {
+  const overlappingCourse = buildCourse({
+    code: 'X',
+    schedules: [buildSchedule(['fall_C'], { 2: [3] })],
+  });
+  const registrations = [registration, buildRegistration({ course: overlappingCourse })];
+
+  it('ignores an overlap that the registered course already has', () => {
+    expect(findNewConflicts(overlappingCourse, registrations)).toEqual([]);
+  });
+
+  it('reports only the added slot', () => {
+    const schedules = [buildSchedule(['fall_C'], { 2: [3, 4] })];
+    expect(findNewConflicts({ ...overlappingCourse, schedules }, registrations)).toEqual([
+      { registration, terms: ['fall_C'], slots: [{ day: 2, period: 4 }] },
+    ]);
+  });
+
+  it('reports each overlap of a course that is not registered', () => {
+    expect(findNewConflicts(overlappingCourse, [registration])).toEqual([
+      { registration, terms: ['fall_C'], slots: [{ day: 2, period: 3 }] },
+    ]);
+  });
 });

@@ -34,3 +34,23 @@ export function findConflicts(
     .map((registration) => findConflict(course, registration))
     .filter(({ terms }) => terms.length > 0);
 }
+
+/**
+ * As `findConflicts`, but only for the slots that `course` does not hold in `registrations` yet.
+ * An overlap that a catalog update created therefore stays when the student edits the course.
+ */
+export function findNewConflicts(
+  course: ScheduledCourse,
+  registrations: readonly Registration[],
+): Conflict[] {
+  const registration = registrations.find(({ courseId }) => courseId === course.id);
+  const currentSchedules = registration ? getSchedules(registration) : [];
+  const addedSchedules = TERMS.map((term) => {
+    const currentSlots = listTermSlots(currentSchedules, term);
+    const slots = listTermSlots(course.schedules, term).filter(
+      (slot) => !currentSlots.some((currentSlot) => isSameSlot(slot, currentSlot)),
+    );
+    return { terms: [term], slots, nonWeeklyLabels: [] };
+  });
+  return findConflicts({ ...course, schedules: addedSchedules }, registrations);
+}

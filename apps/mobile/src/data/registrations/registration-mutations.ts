@@ -1,4 +1,4 @@
-import { findConflicts, type Conflict } from '@campus/domain/courses/conflicts';
+import { findNewConflicts, type Conflict } from '@campus/domain/courses/conflicts';
 import type { Course } from '@campus/domain/courses/course';
 import { getSchedules, type Registration } from '@campus/domain/courses/registration';
 import { findLeastUsedHue } from '@campus/domain/hue';
@@ -69,7 +69,7 @@ export async function applyRegisterRequest(
     ...changes,
   };
 
-  const conflicts = findConflicts(
+  const conflicts = findNewConflicts(
     { ...course, schedules: getSchedules(registration) },
     registrations,
   );

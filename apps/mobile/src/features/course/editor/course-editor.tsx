@@ -1,4 +1,4 @@
-import { findConflicts } from '@campus/domain/courses/conflicts';
+import { findNewConflicts } from '@campus/domain/courses/conflicts';
 import type { Course } from '@campus/domain/courses/course';
 import type { Registration } from '@campus/domain/courses/registration';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
@@ -49,7 +49,7 @@ export function CourseEditor({ course, registration }: CourseEditorProps) {
 
   async function confirmConflicts(values: CourseFormValues): Promise<boolean> {
     const editedCourse = { ...createRequest(values).course, schedules: values.schedules };
-    const conflicts = findConflicts(editedCourse, registrations);
+    const conflicts = findNewConflicts(editedCourse, registrations);
     return conflicts.length === 0 || confirmReplace(editedCourse, conflicts);
   }
 
