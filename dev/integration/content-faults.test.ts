@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 
 import { buildCalendar, buildCourse } from '@campus/domain/test/builders';
+import { buildExam } from '@campus/domain/test/content-builders';
 import { DAY_MS } from '@campus/domain/time';
 import { createApiClient, type ApiClient } from '@campus/mobile/src/data/api/api-client';
 import { getAppContext, type AppContext } from '@campus/mobile/src/data/app-context';
@@ -16,15 +17,7 @@ const TIMEOUT_MS = 1000;
 const POSITION = { lat: 36.11, lng: 140.1 };
 const ITEM_BY_PATH: Record<string, object> = {
   '/courses': buildCourse(),
-  '/exams': {
-    id: 'exam-1',
-    courseId: '2026:GB40601',
-    academicYear: 2026,
-    term: 'fall_C',
-    startsAt: '2027-02-09T12:15:00+09:00',
-    durationMin: 75,
-    room: null,
-  },
+  '/exams': buildExam(),
   '/restaurants': {
     id: 'diner',
     name: '食堂',

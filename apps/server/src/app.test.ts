@@ -5,7 +5,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { buildCourse } from '@campus/domain/test/builders';
 
-import { fetchContent, listIds, WAIT_OPTIONS, waitUntilCurrent } from '../test/content-requests.ts';
+import {
+  executeSql,
+  fetchContent,
+  listIds,
+  WAIT_OPTIONS,
+  waitUntilCurrent,
+} from '../test/content-requests.ts';
 import { executeAsAdministrator } from '../test/temporary-database.ts';
 import { buildTestApp } from '../test/test-app.ts';
 import { setUpTestDatabase } from '../test/test-database.ts';
@@ -80,6 +86,17 @@ it.each([COURSES_PATH, '/quests', '/calendar?academic_year=2026'])(
     });
   },
 );
+
+it('reports stale while a changed bus schedule cannot be loaded', async () => {
+  const app = await buildTestApp(testDatabase);
+  await executeSql(
+    database,
+    `insert into bus_feeds (id, schedule) values ('f', '{"feeds": [{"id": "f"}]}')`,
+  );
+  await vi.waitFor(async () => {
+    expect((await app.inject('/health')).json()).toMatchObject({ status: 'stale' });
+  }, WAIT_OPTIONS);
+});
 
 it('lists the routes in /openapi.json', async () => {
   const app = await buildTestApp(testDatabase);

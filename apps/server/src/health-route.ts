@@ -36,10 +36,11 @@ export const healthRoute: FastifyPluginCallbackTypebox<HealthOptions> = (
       config: { rateLimit: false },
     },
     (_request, reply) => {
-      const status = contentStore.getStatus();
+      const contentStatus = contentStore.getStatus();
       if (!busStore.getSnapshot()) {
         throw new HttpError(503, 'The bus schedule has not been loaded from PostgreSQL.');
       }
+      const status = busStore.isStale() ? 'stale' : contentStatus;
       void reply
         .header('cache-control', 'no-store')
         .send({ status, realtimeFeeds: busStore.listFeedHealth() });

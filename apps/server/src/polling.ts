@@ -11,6 +11,8 @@ type PollingOptions = {
 export type Polling = {
   /** Resolves when the first poll has succeeded or failed. */
   firstPoll: Promise<void>;
+  /** Counts the polls that failed since the last one that succeeded. */
+  getFailureCount: () => number;
   /** Resolves when the poll in progress has ended. */
   stop: () => Promise<void>;
 };
@@ -19,12 +21,15 @@ export type Polling = {
 export function startPolling({ name, intervalMs, logger, poll }: PollingOptions): Polling {
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
+  let failureCount = 0;
   let currentPoll = runPoll();
 
   async function runPoll(): Promise<void> {
     try {
       await poll();
+      failureCount = 0;
     } catch (error) {
+      failureCount += 1;
       logger.error({ err: error }, `Polling ${name} failed`);
     }
     if (isStopped) return;
@@ -39,5 +44,5 @@ export function startPolling({ name, intervalMs, logger, poll }: PollingOptions)
     await currentPoll;
   }
 
-  return { firstPoll: currentPoll, stop };
+  return { firstPoll: currentPoll, getFailureCount: () => failureCount, stop };
 }

@@ -41,6 +41,8 @@ export type BusStore = {
   firstLoad: Promise<void>;
   /** Returns null until the schedule has been loaded. */
   getSnapshot: () => BusSnapshot | null;
+  /** True while the last read of the database has failed. */
+  isStale: () => boolean;
   listFeedHealth: () => RealtimeFeedHealth[];
   stop: () => Promise<void>;
 };
@@ -134,6 +136,7 @@ export function startBusStore(options: BusStoreOptions): BusStore {
   return {
     firstLoad: polling.firstPoll,
     getSnapshot: () => snapshot,
+    isStale: () => polling.getFailureCount() > 0,
     listFeedHealth,
     async stop() {
       await polling.stop();

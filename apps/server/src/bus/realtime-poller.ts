@@ -30,25 +30,21 @@ export function startRealtimePoller(options: RealtimePollerOptions): RealtimePol
   const { name, url, timing, logger, getNow, onMessage } = options;
   const shutdown = new AbortController();
   let latest: ReceivedMessage | null = null;
-  let failureCount = 0;
 
   async function poll(): Promise<void> {
     try {
       const signal = AbortSignal.any([shutdown.signal, AbortSignal.timeout(timing.timeoutMs)]);
       latest = { message: await fetchRealtimeMessage(url, signal), receivedAt: getNow() };
-      failureCount = 0;
       onMessage();
     } catch (error) {
-      if (error === shutdown.signal.reason) return;
-      failureCount += 1;
-      throw error;
+      if (error !== shutdown.signal.reason) throw error;
     }
   }
 
   const polling = startPolling({ name, intervalMs: timing.intervalMs, logger, poll });
   return {
     getLatest: () => latest,
-    getFailureCount: () => failureCount,
+    getFailureCount: polling.getFailureCount,
     stop() {
       shutdown.abort();
       return polling.stop();

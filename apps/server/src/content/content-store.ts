@@ -21,17 +21,10 @@ export function createContentStore(
   intervalMs: number,
 ): ContentStore {
   let snapshot: ContentSnapshot | null = null;
-  let isCurrent = false;
   let polling: Polling | undefined;
 
   async function refreshSnapshot(): Promise<void> {
-    try {
-      snapshot = await loadContentSnapshot(database, snapshot);
-      isCurrent = true;
-    } catch (error) {
-      isCurrent = false;
-      throw error;
-    }
+    snapshot = await loadContentSnapshot(database, snapshot);
   }
 
   app.addHook('onReady', async () => {
@@ -47,7 +40,7 @@ export function createContentStore(
     },
     getStatus() {
       if (!snapshot) throw new HttpError(503, NOT_LOADED_MESSAGE);
-      return isCurrent ? 'ok' : 'stale';
+      return polling?.getFailureCount() === 0 ? 'ok' : 'stale';
     },
   };
 }
