@@ -8,7 +8,7 @@ import {
   LOAD_TIMEOUT_MS,
   subscribeToPageErrors,
   waitForApp,
-  waitForIdleDom,
+  waitForIdleApp,
 } from '../support/preview-page.ts';
 import type { Shot } from './list-shots.ts';
 import {
@@ -53,7 +53,7 @@ async function showState(page: Page, { state, variant }: Shot, previewUrl: strin
   await waitForApp(page);
   if (state.steps) {
     await state.steps(createStepHelpers(page, variant.language));
-    await waitForIdleDom(page);
+    await waitForIdleApp(page);
   }
   const loadingMap = page.locator('[data-map][aria-busy=true]').first();
   await loadingMap.waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS });

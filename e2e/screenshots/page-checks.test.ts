@@ -31,7 +31,7 @@ test('reports a missing interpolation value', async ({ page }) => {
 });
 
 test('reports a button without a name', async ({ page }) => {
-  await page.setContent('<html lang="en"><button></button></html>');
+  await page.setContent('<html lang="en"><title>Page</title><button></button></html>');
 
   expect(await findAccessibilityViolations(page)).toEqual([
     expect.stringContaining('axe button-name'),

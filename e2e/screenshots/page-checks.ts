@@ -42,8 +42,8 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
     // The legacy mode skips a second page, which only cross-origin frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // A phone has no page title, and scrolls without keyboard focus.
-    .disableRules(['document-title', 'scrollable-region-focusable'])
+    // A phone scrolls without keyboard focus.
+    .disableRules(['scrollable-region-focusable'])
     .analyze();
 
   return violations

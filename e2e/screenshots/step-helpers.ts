@@ -2,7 +2,7 @@ import type { Conditions } from '@campus/dev/src/conditions.ts';
 import type { Language } from '@campus/domain/language';
 import type { Locator, Page } from '@playwright/test';
 
-import { waitForIdleDom } from '../support/preview-page.ts';
+import { waitForIdleApp } from '../support/preview-page.ts';
 
 /** Each pair of strings is the same text in Japanese and English. A substring matches too. */
 export type StepHelpers = {
@@ -42,12 +42,12 @@ export function createStepHelpers(page: Page, language: Language): StepHelpers {
     selectText,
     async tap(japanese, english) {
       await (await findElement(selectText(japanese, english))).click();
-      await waitForIdleDom(page);
+      await waitForIdleApp(page);
     },
     async fill(japanese, english, value) {
       const selector = `:is(input, textarea)${ACTIVE_ELEMENT_SELECTOR}`;
       await (await findElement(selectText(japanese, english), selector)).fill(value);
-      await waitForIdleDom(page);
+      await waitForIdleApp(page);
     },
     async waitForText(japanese, english) {
       await findElement(selectText(japanese, english));
@@ -58,7 +58,7 @@ export function createStepHelpers(page: Page, language: Language): StepHelpers {
     },
     async setConditions(changes) {
       await page.evaluate((value) => window.preview?.conditions.update(value), changes);
-      await waitForIdleDom(page);
+      await waitForIdleApp(page);
     },
   };
 }

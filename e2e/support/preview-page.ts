@@ -2,8 +2,8 @@ import type { Scenario } from '@campus/dev/src/scenario/scenario.ts';
 import type { Page } from '@playwright/test';
 
 export const LOAD_TIMEOUT_MS = 60_000;
-const IDLE_DURATION_MS = 250;
-const MAX_IDLE_WAIT_MS = 4000;
+const IDLE_ROUND_COUNT = 6;
+const ROUND_INTERVAL_MS = 40;
 
 /** Makes each later page load start from `getScenario()`, on empty in-memory storage. */
 export async function installScenario(page: Page, getScenario: () => Scenario): Promise<void> {
@@ -23,34 +23,46 @@ export function subscribeToPageErrors(page: Page, listener: (message: string) =>
   });
 }
 
-/** Resolves once the DOM stops changing, or after `MAX_IDLE_WAIT_MS` for an endless animation. */
-export async function waitForIdleDom(page: Page): Promise<void> {
+/**
+ * Resolves when the main thread has been idle for `IDLE_ROUND_COUNT` consecutive rounds without a DOM
+ * mutation or a SQL statement. Counting rounds instead of elapsed time keeps a slow CPU from passing
+ * for an idle app.
+ */
+export async function waitForIdleApp(page: Page): Promise<void> {
   await page.evaluate(
-    async ({ idleDurationMs, maxWaitMs }) => {
-      const startTime = performance.now();
-      let lastMutationTime = startTime;
-      const observer = new MutationObserver(() => (lastMutationTime = performance.now()));
+    async ({ roundCount, roundIntervalMs, timeoutMs }) => {
+      const deadline = performance.now() + timeoutMs;
+      let idleRoundCount = 0;
+      const resetCount = () => (idleRoundCount = 0);
+      const unsubscribe = window.preview?.subscribeToStatements(resetCount);
+      const observer = new MutationObserver(resetCount);
       observer.observe(document, {
         subtree: true,
         childList: true,
         attributes: true,
         characterData: true,
       });
-      do {
+      while (idleRoundCount < roundCount && performance.now() < deadline) {
+        await new Promise((resolve) => setTimeout(resolve, roundIntervalMs));
+        await new Promise((resolve) => requestAnimationFrame(resolve));
         await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
-        await new Promise((resolve) => setTimeout(resolve, 40));
-      } while (
-        performance.now() - lastMutationTime < idleDurationMs &&
-        performance.now() - startTime < maxWaitMs
-      );
+        idleRoundCount += 1;
+      }
       observer.disconnect();
+      unsubscribe?.();
+      if (idleRoundCount < roundCount)
+        throw new Error(`The app is not idle after ${timeoutMs} ms.`);
     },
-    { idleDurationMs: IDLE_DURATION_MS, maxWaitMs: MAX_IDLE_WAIT_MS },
+    {
+      roundCount: IDLE_ROUND_COUNT,
+      roundIntervalMs: ROUND_INTERVAL_MS,
+      timeoutMs: LOAD_TIMEOUT_MS,
+    },
   );
 }
 
 /** Waits for the status bar, which appears when the app hides its splash screen. */
 export async function waitForApp(page: Page): Promise<void> {
   await page.locator('.status-bar').waitFor({ timeout: LOAD_TIMEOUT_MS });
-  await waitForIdleDom(page);
+  await waitForIdleApp(page);
 }
