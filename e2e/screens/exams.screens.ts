@@ -69,5 +69,5 @@ export const states: ScreenStates = {
   'no-courses': { route: '/exams' },
   'data-from': { ...typical, cachedAt: '2027-01-10T08:00', sourceFaults: { exams: 'fail' } },
   'not-downloaded': { ...typical, cachedAt: null, isOnline: false },
-  loading: { ...typical, cachedAt: null, sourceFaults: { exams: 'hang' } },
+  loading: { ...typical, cachedAt: null, sourceFaults: { exams: 'hang', quests: 'hang' } },
 };

@@ -28,5 +28,10 @@ export const states: ScreenStates = {
     ],
   },
   'none-published': { route, content: { quests: [] } },
+  failed: {
+    route,
+    statementFault: { pattern: 'from "questCompletions"', fault: 'fail' },
+    expectedError: /failed/,
+  },
   'not-downloaded': { route, cachedAt: null, isOnline: false },
 };

@@ -1,18 +1,14 @@
 /** The part of a query result that `QueryState` reads. */
 export type QueryView<Data> = { data: Data | undefined; isError: boolean; refetch: () => unknown };
 
-/** Has data once both queries do, and fails when either does. */
-export function combineQueries<First, Second, Data>(
-  first: QueryView<First>,
-  second: QueryView<Second>,
-  combine: (firstData: First, secondData: Second) => Data,
+/** Presents `data`, which is computed from `queries`, as one query that fails when any does. */
+export function combineQueries<Data>(
+  queries: readonly QueryView<unknown>[],
+  data: Data | undefined,
 ): QueryView<Data> {
   return {
-    data:
-      first.data === undefined || second.data === undefined
-        ? undefined
-        : combine(first.data, second.data),
-    isError: first.isError || second.isError,
-    refetch: () => Promise.all([first.refetch(), second.refetch()]),
+    data,
+    isError: queries.some(({ isError }) => isError),
+    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
   };
 }

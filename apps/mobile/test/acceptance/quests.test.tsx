@@ -7,7 +7,7 @@ import { registerCourse } from '../../src/data/registrations/registration-mutati
 import { launchApp, renderApp, waitForDerivedState } from '../render-app';
 import { createTestServices } from '../test-services';
 
-const COMPLETION_MESSAGE = 'Quest completed: Add 3 courses (+50)';
+const COMPLETION_MESSAGE = 'Quest completed! +50 Add 3 courses';
 const courses = ['Algebra', 'Biology', 'Chemistry'].map((title, index) =>
   buildCourse({ code: title, title, schedules: [buildSchedule(['fall_C'], { 1: [index + 1] })] }),
 );

@@ -22,15 +22,17 @@ export function useAddedExamsQuery(): UseQueryResult<AddedExam[]> {
 
 export function useExamSourcesQuery(academicYear: number): QueryView<CachedExamSources> {
   const timetable = useTimetable();
-  return combineQueries(
-    useExamsQuery(academicYear),
-    useAddedExamsQuery(),
-    ({ items, fetchedAt }, addedExams) => ({
+  const examsQuery = useExamsQuery(academicYear);
+  const addedExamsQuery = useAddedExamsQuery();
+  const { data: exams } = examsQuery;
+  const { data: addedExams } = addedExamsQuery;
+  const sources = exams &&
+    addedExams && {
       ...timetable,
       academicYear,
-      publishedExams: items,
+      publishedExams: exams.items,
       addedExams,
-      fetchedAt,
-    }),
-  );
+      fetchedAt: exams.fetchedAt,
+    };
+  return combineQueries([examsQuery, addedExamsQuery], sources);
 }

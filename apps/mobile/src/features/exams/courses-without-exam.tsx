@@ -23,7 +23,7 @@ function CourseRow({ registration, lastClassDate }: CourseWithoutExam) {
       size="small"
       label={t('exams.enter')}
       accessibilityLabel={t('exams.enterLabel', { course: title })}
-      onPress={() => router.push({ pathname: '/event/new', params })}
+      onPress={() => router.navigate({ pathname: '/event/new', params })}
       style={isStacked && styles.stackedButton}
     />
   );
@@ -44,10 +44,12 @@ function CourseRow({ registration, lastClassDate }: CourseWithoutExam) {
   );
 }
 
-export function CoursesWithoutExam({ courses }: { courses: CourseWithoutExam[] }) {
+type CoursesWithoutExamProps = { title: string; courses: CourseWithoutExam[] };
+
+export function CoursesWithoutExam({ title, courses }: CoursesWithoutExamProps) {
   const { t } = useFormatters();
   return (
-    <Section title={t('exams.withoutExam')} footnote={t('exams.withoutExamHint')}>
+    <Section title={title} footnote={t('exams.withoutExamHint')}>
       <ListGroup>
         {courses.map((course) => (
           <CourseRow key={course.registration.courseId} {...course} />

@@ -79,7 +79,9 @@ export function ExamRow({ listing, isSelected, onToggle }: ExamRowProps) {
     <ListRow
       {...rowProps}
       onPress={
-        listing.kind === 'available' ? undefined : () => router.push(getEventPath(listing.eventId))
+        listing.kind === 'available'
+          ? undefined
+          : () => router.navigate(getEventPath(listing.eventId))
       }
     >
       <View style={styles.status}>

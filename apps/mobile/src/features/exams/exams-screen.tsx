@@ -24,6 +24,12 @@ export function ExamsScreen() {
   const listings = sourcesQuery.data ? filterByModule(listExams(sourcesQuery.data), module) : [];
   const selection = useExamSelection(listings);
   const canSelect = selection.selectableCount > 0;
+  const termOptions = MODULES.map((value) => ({
+    value,
+    // Six English labels do not fit on one line.
+    label: formatTerm(value).replace(' ', '\n'),
+    accessibilityLabel: formatTerm(value),
+  }));
 
   return (
     <StackScreen
@@ -41,7 +47,7 @@ export function ExamsScreen() {
       toolbar={
         <SegmentedControl
           label={t('exams.term')}
-          options={MODULES.map((value) => ({ value, label: formatTerm(value) }))}
+          options={termOptions}
           value={module}
           onChange={setModule}
         />

@@ -9,14 +9,12 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import SearchIcon from 'lucide-react-native/icons/search';
 
-import { useRefreshStatus } from '../../data/content/use-refresh-status';
 import type { CachedExamSources } from '../../data/exams/exam-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { EmptyState } from '../../ui/empty-state';
-import { ListSkeleton } from '../../ui/skeleton';
 import { CoursesWithoutExam } from './courses-without-exam';
+import { DownloadStatus } from './download-status';
 import { ExamSection } from './exam-section';
-import { RefreshBanner } from './refresh-banner';
 import type { ExamSelection } from './use-exam-selection';
 
 type TermExamsProps = {
@@ -29,7 +27,6 @@ type TermExamsProps = {
 export function TermExams({ sources, module, listings, selection }: TermExamsProps) {
   const { t, formatTerm } = useFormatters();
   const { academicYear, fetchedAt } = sources;
-  const refreshStatus = useRefreshStatus(`exams:${academicYear}`);
   const courses = listCoursesWithoutExam(sources, module);
   const term = formatTerm(module);
 
@@ -42,17 +39,16 @@ export function TermExams({ sources, module, listings, selection }: TermExamsPro
         action={{
           label: t('exams.findCourses'),
           icon: SearchIcon,
-          onPress: () => router.push('/course-search'),
+          onPress: () => router.navigate('/course-search'),
         }}
       />
     );
   }
-  if (fetchedAt === null && refreshStatus.kind === 'refreshing') return <ListSkeleton />;
 
   const emptyKey = courses.length > 0 ? 'nonePublished' : 'noneInTerm';
   return (
     <>
-      <RefreshBanner academicYear={academicYear} fetchedAt={fetchedAt} />
+      <DownloadStatus academicYear={academicYear} fetchedAt={fetchedAt} />
       {listings.length > 0 && <ExamSection listings={listings} selection={selection} />}
       {listings.length === 0 && fetchedAt !== null && (
         <EmptyState
@@ -62,7 +58,12 @@ export function TermExams({ sources, module, listings, selection }: TermExamsPro
           hint={t(`exams.${emptyKey}Hint`)}
         />
       )}
-      {courses.length > 0 && <CoursesWithoutExam courses={courses} />}
+      {courses.length > 0 && (
+        <CoursesWithoutExam
+          title={t(fetchedAt === null ? 'exams.lastClasses' : 'exams.withoutExam')}
+          courses={courses}
+        />
+      )}
     </>
   );
 }

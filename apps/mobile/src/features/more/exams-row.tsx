@@ -17,8 +17,8 @@ export function ExamsRow() {
   const rowProps = {
     icon: ClipboardPenIcon,
     tint: 'orange',
-    title: t('exams.title'),
-    onPress: () => router.push('/exams'),
+    title: t('more.exams'),
+    onPress: () => router.navigate('/exams'),
   } as const;
   if (!nextExam) return <SummaryRow {...rowProps} summary={t('more.examsHint')} />;
 

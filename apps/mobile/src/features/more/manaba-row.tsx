@@ -14,7 +14,7 @@ export function ManabaRow() {
     icon: GraduationCapIcon,
     tint: 'green',
     title: 'manaba',
-    onPress: () => router.push('/lms-link'),
+    onPress: () => router.navigate('/lms-link'),
   } as const;
 
   if (!link) {

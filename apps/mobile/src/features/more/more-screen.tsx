@@ -31,7 +31,7 @@ export function MoreScreen() {
           tint="sky"
           title={t('more.credits')}
           summary={creditSummary}
-          onPress={() => router.push('/credits')}
+          onPress={() => router.navigate('/credits')}
         />
       </ListGroup>
       <ListGroup>
@@ -51,7 +51,7 @@ export function MoreScreen() {
           tint="neutral"
           title={t('more.settings')}
           summary={t(isNotificationDenied ? 'common.notificationsOffTitle' : 'more.settingsHint')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </ListGroup>
     </TabScreen>

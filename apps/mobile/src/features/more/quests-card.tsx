@@ -22,7 +22,7 @@ export function QuestsCard() {
 
   const footer = (
     <>
-      <Text variant="label" color="white" style={styles.nextQuest}>
+      <Text variant="label" color="white" maxScale={1.3} style={styles.nextQuest}>
         {nextQuest
           ? t('more.nextQuest', { title: selectText(language, nextQuest.title, nextQuest.titleEn) })
           : t('more.viewQuests')}
@@ -36,7 +36,7 @@ export function QuestsCard() {
       skeleton={<Skeleton height={CARD_HEIGHT} radius={RADII.card} />}
     >
       {(progress) => (
-        <Pressable onPress={() => router.push('/quests')}>
+        <Pressable onPress={() => router.navigate('/quests')}>
           <PointsCard title={t('more.questPoints')} progress={progress} footer={footer} />
         </Pressable>
       )}

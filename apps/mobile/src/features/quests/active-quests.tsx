@@ -4,10 +4,9 @@ import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import { useAppContext } from '../../data/app-context-hooks';
-import { useRefreshStatus } from '../../data/content/use-refresh-status';
 import { refreshQuests } from '../../jobs/content-refresh/refresh-collections';
+import { FirstDownloadState } from '../../shared/first-download-state';
 import { EmptyState } from '../../ui/empty-state';
-import { ErrorState } from '../../ui/error-state';
 import { ListGroup } from '../../ui/list-group';
 import { Section } from '../../ui/section';
 import { ListSkeleton } from '../../ui/skeleton';
@@ -18,14 +17,14 @@ type ActiveQuestsProps = { progress: QuestProgress; isDownloaded: boolean };
 export function ActiveQuests({ progress, isDownloaded }: ActiveQuestsProps) {
   const { t } = useTranslation();
   const context = useAppContext();
-  const refreshStatus = useRefreshStatus('quests');
 
   if (!isDownloaded) {
-    if (refreshStatus.kind !== 'failed') return <ListSkeleton />;
     return (
-      <ErrorState
-        title={t('quests.downloadFailedTitle')}
-        hint={t('quests.downloadFailedHint')}
+      <FirstDownloadState
+        refreshKey="quests"
+        skeleton={<ListSkeleton />}
+        failureTitle={t('quests.downloadFailedTitle')}
+        failureHint={t('quests.downloadFailedHint')}
         onRetry={() => void refreshQuests(context)}
       />
     );

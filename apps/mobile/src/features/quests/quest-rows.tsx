@@ -18,19 +18,23 @@ import { ListRow } from '../../ui/list-row';
 import { Pressable } from '../../ui/pressable';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { useIsLargeText } from '../../ui/text-scale';
 import type { Tint } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 
 /** `openScreen` opens the screen on which the student advances a quest of that metric. */
 type MetricView = { icon: IconComponent; tint: Tint; openScreen: () => void };
 
 const METRIC_VIEWS: Record<QuestMetric, MetricView> = {
-  add_course: { icon: BookOpenIcon, tint: 'pink', openScreen: () => router.push('/course-search') },
+  add_course: {
+    icon: BookOpenIcon,
+    tint: 'pink',
+    openScreen: () => router.navigate('/course-search'),
+  },
   add_event: {
     icon: CalendarPlusIcon,
     tint: 'orange',
-    openScreen: () => router.push('/event/new'),
+    openScreen: () => router.navigate('/event/new'),
   },
   complete_assignment: {
     icon: ListChecksIcon,
@@ -42,18 +46,19 @@ const METRIC_VIEWS: Record<QuestMetric, MetricView> = {
 
 export function ActiveQuestRow({ quest, count }: ActiveQuest) {
   const { t, language } = useFormatters();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { icon, tint, openScreen } = METRIC_VIEWS[quest.metric];
+  const pointsBadge = <Badge label={`+${quest.points}`} tint="accent" />;
 
   return (
     <Pressable feedback="dim" onPress={openScreen} style={styles.row}>
-      {!isLargeText && <IconTile icon={icon} tint={tint} />}
+      {!isNarrow && <IconTile icon={icon} tint={tint} />}
       <View style={styles.details}>
         <View style={styles.line}>
           <Text variant="rowTitle" size={15} style={styles.fill}>
             {selectText(language, quest.title, quest.titleEn)}
           </Text>
-          <Badge label={`+${quest.points}`} tint="accent" />
+          {!isNarrow && pointsBadge}
         </View>
         <View style={styles.line}>
           <View aria-hidden style={styles.fill}>
@@ -69,6 +74,7 @@ export function ActiveQuestRow({ quest, count }: ActiveQuest) {
           >
             {`${count}/${quest.target}`}
           </Text>
+          {isNarrow && pointsBadge}
         </View>
       </View>
     </Pressable>

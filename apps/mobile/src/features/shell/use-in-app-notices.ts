@@ -37,7 +37,7 @@ export function useInAppNotices(): void {
       return;
     }
     const { title, path } = notice.content;
-    const action = { label: formatters.t('exams.view'), onPress: () => router.push(path) };
+    const action = { label: formatters.t('exams.view'), onPress: () => router.navigate(path) };
     queueToast({ message: title, icon: CalendarClockIcon, action });
   });
 
