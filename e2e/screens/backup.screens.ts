@@ -5,8 +5,7 @@ import { rewriteBackup } from '@campus/mobile/test/backup-builder.ts';
 import type { ScreenState, ScreenStates } from '../screenshots/screen-state.ts';
 
 const route = '/backup';
-// Without quests, no completion toast covers the screen.
-const populated: ScreenState = { route, typicalWeek: true, content: { quests: [] } };
+const populated: ScreenState = { route, typicalWeek: true };
 const BACKUP_URL = new URL('../../apps/mobile/test/fixtures/version-1/backup.zip', import.meta.url);
 const BACKUP = new Uint8Array(readFileSync(BACKUP_URL));
 const NEWER_MANIFEST = { 'tsukuba-backup.json': '{"version":999,"createdAt":0}' };
@@ -21,6 +20,8 @@ function chooseFile(content: string | Uint8Array): ScreenState {
 
 const restored: ScreenState = {
   ...chooseFile(BACKUP),
+  // The fixture predates the sample quests, whose completion toast would cover the screen.
+  content: { quests: [] },
   steps: async ({ tap, waitForText }) => {
     await tap('ファイルから復元', 'Restore from a backup');
     await waitForText('復元しますか？', 'Restore this backup?');

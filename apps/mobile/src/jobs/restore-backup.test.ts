@@ -1,10 +1,12 @@
-import { buildAssignment, buildEvent } from '@campus/domain/test/builders';
+import { buildAssignment, buildEvent, buildRegistration } from '@campus/domain/test/builders';
+import { buildQuest } from '@campus/domain/test/content-builders';
 
 import {
   createBackupBytes,
   ignoreProgress,
   readStoredState,
   readValidBackup,
+  restoreBytes,
   seedRecords,
 } from '../../test/backup-helpers';
 import { FAKE_LMS_CREDENTIALS } from '../../test/fakes/fake-lms-source';
@@ -18,7 +20,10 @@ import type { Backup } from '../data/backup/backup';
 import { listEvents } from '../data/events/events';
 import { readLmsCredentials } from '../data/lms/lms-credentials';
 import { readLmsLink } from '../data/lms/lms-link-repository';
+import { readQuestRecords } from '../data/quests/quest-repository';
+import { refreshQuests } from './content-refresh/refresh-collections';
 import { refreshDerivedState } from './derived-state';
+import { getInAppNotices } from './in-app-notices';
 import { linkLmsAccount } from './lms-sync/link-account';
 import { syncLms } from './lms-sync/sync-lms';
 import { restoreBackup } from './restore-backup';
@@ -94,6 +99,35 @@ it('asks a new phone for the notification permission and schedules the reminders
   expect(services.notifications.listPending().map(({ path }) => path)).toContain(
     '/assignment/assignment-1',
   );
+});
+
+describe('a quest that the backup has completed', () => {
+  async function restoreCompletedQuest() {
+    const services = createHeadlessServices();
+    services.sharedData.quests.publish([buildQuest({ target: 1, points: 50 })]);
+    const context = await seedContext(services, { registrations: [buildRegistration()] });
+    await refreshQuests(context);
+    await refreshDerivedState(context);
+    const bytes = await createBackupBytes(services, context);
+    const onNotice = jest.fn();
+    getInAppNotices(context).subscribe(onNotice);
+
+    await restoreBytes(context, bytes);
+    return { context, onNotice };
+  }
+
+  it('keeps its points once', async () => {
+    const { context } = await restoreCompletedQuest();
+
+    const { completions } = await readQuestRecords(context.personalDatabase);
+    expect(completions.map(({ points }) => points)).toEqual([50]);
+  });
+
+  it('is not announced again', async () => {
+    const { onNotice } = await restoreCompletedQuest();
+
+    expect(onNotice).not.toHaveBeenCalled();
+  });
 });
 
 describe('an injected failure', () => {

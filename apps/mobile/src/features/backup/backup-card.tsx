@@ -5,28 +5,21 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listPhotoPaths } from '../../data/backup/backup';
-import { useTimetable } from '../../data/timetable/timetable-hooks';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { ActionCard } from './action-card';
 import { CountStrip } from './count-strip';
 import type { BackupFlow } from './use-backup-flow';
+import { useCurrentSummary } from './use-current-summary';
 
 type BackupCardProps = { assignments: readonly Assignment[]; flow: BackupFlow };
 
 /** On a phone without data, restoring is the main action. */
 export function BackupCard({ assignments, flow }: BackupCardProps) {
   const { t } = useTranslation();
-  const { registrations, events } = useTimetable();
-  const counts = {
-    courses: registrations.length,
-    events: events.length,
-    assignments: assignments.length,
-    photos: listPhotoPaths(events).length,
-  };
-  const isEmpty = Object.values(counts).every((count) => count === 0);
+  const summary = useCurrentSummary(assignments);
+  const isEmpty = summary === null;
 
   const saveButton = (
     <Button
@@ -58,7 +51,7 @@ export function BackupCard({ assignments, flow }: BackupCardProps) {
       title={t(isEmpty ? 'backup.file.emptyTitle' : 'backup.file.title')}
       hint={t(isEmpty ? 'backup.file.emptyHint' : 'backup.file.hint')}
     >
-      {!isEmpty && <CountStrip counts={counts} />}
+      {summary && <CountStrip counts={summary} />}
       <View style={styles.buttons}>
         {isEmpty ? [restoreButton, saveButton] : [saveButton, restoreButton]}
       </View>

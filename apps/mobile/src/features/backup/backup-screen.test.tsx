@@ -1,5 +1,5 @@
 import { buildAssignment, buildRegistration } from '@campus/domain/test/builders';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { rewriteBackup } from '../../../test/backup-builder';
@@ -80,6 +80,34 @@ it('shows when the backup was saved before it replaces anything', async () => {
 
   expect(await screen.findByText('Saved Jan 26, 2027 at 9:52')).toBeOnTheScreen();
   expect(await listTitles()).toEqual(['Old report']);
+});
+
+it('counts the data that a restore would replace', async () => {
+  const { chooseFile } = await openBackupScreen(OLD_DATA);
+
+  await chooseFile(backup);
+
+  const sheet = within(await screen.findByTestId('sheet'));
+  expect(sheet.getByText('Replaced on this phone')).toBeOnTheScreen();
+  expect(
+    sheet
+      .getAllByText(/^\d+$/)
+      .slice(-4)
+      .map(({ children }) => children.join('')),
+  ).toEqual(['0', '0', '1', '0']);
+});
+
+it('stays open while a restore runs', async () => {
+  const { services, chooseFile, pressButton } = await openBackupScreen(OLD_DATA);
+  services.photos.writePhoto = () => new Promise(() => {});
+  await chooseFile(backup);
+  await pressButton('Restore');
+  await screen.findByText('Restoring…');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Wait until the restore finishes')).toBeOnTheScreen();
+  expect(screen.getByText('Restoring…')).toBeOnTheScreen();
 });
 
 it('changes nothing when the student cancels', async () => {

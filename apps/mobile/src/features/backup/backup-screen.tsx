@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePreventRemove } from 'expo-router';
 import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';
 import { QueryState } from '../../ui/query-state';
 import { StackScreen } from '../../ui/stack-screen';
+import { showToast } from '../../ui/toast';
 import { SPACING } from '../../ui/tokens';
 import { BackupCard } from './backup-card';
 import { ProgressCard, RefusalBanner } from './backup-status';
@@ -23,6 +24,10 @@ export function BackupScreen() {
   const assignmentsQuery = useAssignmentsQuery();
   const flow = useBackupFlow();
   const { state } = flow;
+  // A restore can wait for a manaba sync, and would overwrite an edit made in the meantime.
+  usePreventRemove(state.kind === 'restoring', () =>
+    showToast({ message: t('backup.restoring.leaveBlocked') }),
+  );
 
   function renderContent(): ReactNode {
     if (state.kind === 'restoring') {
@@ -65,7 +70,7 @@ export function BackupScreen() {
   return (
     <StackScreen title={t('backup.title')} footer={renderFooter()}>
       {renderContent()}
-      <RestoreSheet flow={flow} />
+      {assignmentsQuery.data && <RestoreSheet assignments={assignmentsQuery.data} flow={flow} />}
     </StackScreen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Assignment } from '@campus/domain/assignments/assignment';
 import { toLocalDate } from '@campus/domain/time';
 
 import { summarizeBackup } from '../../data/backup/backup';
@@ -8,9 +9,13 @@ import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { CountStrip } from './count-strip';
 import type { BackupFlow } from './use-backup-flow';
+import { useCurrentSummary } from './use-current-summary';
 
-export function RestoreSheet({ flow }: { flow: BackupFlow }) {
+type RestoreSheetProps = { assignments: readonly Assignment[]; flow: BackupFlow };
+
+export function RestoreSheet({ assignments, flow }: RestoreSheetProps) {
   const { t, formatMonthDay, formatTime } = useFormatters();
+  const currentSummary = useCurrentSummary(assignments);
   const { state, confirmRestore, cancelRestore } = flow;
   const backup = state.kind === 'confirming' ? state.backup : null;
 
@@ -42,6 +47,15 @@ export function RestoreSheet({ flow }: { flow: BackupFlow }) {
           })}
         >
           <CountStrip counts={summarizeBackup(backup)} />
+        </Section>
+      )}
+      {currentSummary && (
+        <Section
+          title={t('backup.confirm.currentData')}
+          color="danger"
+          footnote={t('backup.confirm.currentDataHint')}
+        >
+          <CountStrip counts={currentSummary} />
         </Section>
       )}
     </Sheet>

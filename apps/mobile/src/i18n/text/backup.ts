@@ -37,9 +37,15 @@ export const backupText = defineText({
       title: 'Restore this backup?',
       message: 'It replaces the data on this phone.\nThis can’t be undone.',
       savedAt: 'Saved {{date}}, {{year}} at {{time}}',
+      currentData: 'Replaced on this phone',
+      currentDataHint: 'To keep it, cancel and save a backup first.',
       restore: 'Restore',
     },
-    restoring: { title: 'Restoring…', hint: 'Keep the app open.' },
+    restoring: {
+      title: 'Restoring…',
+      hint: 'Keep the app open.',
+      leaveBlocked: 'Wait until the restore finishes',
+    },
     restored: {
       title: 'Backup restored',
       hint: 'Everything is back where it was.',
@@ -107,9 +113,15 @@ export const backupText = defineText({
       title: '復元しますか？',
       message: 'この端末のデータを置き換えます。\n元には戻せません。',
       savedAt: '{{year}}年{{date}} {{time}} に保存',
+      currentData: '置き換わる今のデータ',
+      currentDataHint: '残すには、先にバックアップを保存します。',
       restore: '復元する',
     },
-    restoring: { title: '復元しています…', hint: 'このままお待ちください。' },
+    restoring: {
+      title: '復元しています…',
+      hint: 'このままお待ちください。',
+      leaveBlocked: '復元が終わるまでお待ちください',
+    },
     restored: {
       title: '復元しました',
       hint: 'すぐに使えます。',
