@@ -3,6 +3,12 @@ import type { ScreenStates } from '../screenshots/screen-state.ts';
 export const states: ScreenStates = {
   typical: { route: '/agenda', typicalWeek: true },
   empty: { route: '/agenda' },
+  loading: { route: '/agenda', statementFault: { pattern: 'from "assignments"', fault: 'hang' } },
+  failure: {
+    route: '/agenda',
+    statementFault: { pattern: 'from "assignments"', fault: 'fail' },
+    expectedError: /failed/,
+  },
   'substitute-day': { route: '/agenda', typicalWeek: true, now: '2027-01-13T08:10' },
   'tight-transfer': {
     route: '/agenda?date=2027-01-28',

@@ -33,6 +33,26 @@ export const states: ScreenStates = {
     typicalWeek: true,
     settings: { termSelection: { academicYear: 2026, term: 'fall_A', selectedOn: '2027-01-26' } },
   },
+  'other-year': {
+    route: '/',
+    settings: {
+      termSelection: { academicYear: 2025, term: 'summer_break', selectedOn: '2027-01-26' },
+    },
+  },
+  'other-week': {
+    route: '/',
+    typicalWeek: true,
+    now: '2026-05-19T09:00',
+    steps: async ({ tap }) => {
+      await tap('その他の操作', 'More actions');
+      await tap('次の週', 'Next week');
+    },
+  },
+  'canceled-class': {
+    route: '/',
+    typicalWeek: true,
+    registrations: [{ code: 'GB40601', attendance: { '2027-01-29': 'canceled' } }],
+  },
   'provisional-year': { route: '/', typicalWeek: true, now: '2027-04-20T09:00' },
   overlap: {
     route: '/',

@@ -27,6 +27,17 @@ it.each([
   ]);
 });
 
+it.each([
+  ['2026-10-05', '2026-10-10', '10月5日〜10日', 'Oct 5–10'],
+  ['2026-12-28', '2027-01-02', '12月28日〜1月2日', 'Dec 28 – Jan 2'],
+])('formats the range from %s to %s', (startDate, endDate, expectedJapanese, expectedEnglish) => {
+  const range = { startDate, endDate };
+  expect([japanese.formatDateRange(range), english.formatDateRange(range)]).toEqual([
+    expectedJapanese,
+    expectedEnglish,
+  ]);
+});
+
 it('names the day after the current one in Japan', () => {
   const now = toInstant('2027-01-26', '23:59');
   expect(japanese.formatRelativeDateTime(toInstant('2027-01-27', '08:40'), now)).toBe('明日 8:40');

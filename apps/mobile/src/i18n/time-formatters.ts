@@ -3,6 +3,7 @@ import {
   getWeekday,
   toLocalDate,
   toLocalTime,
+  type DateRange,
   type Instant,
   type LocalDate,
   type LocalTime,
@@ -47,6 +48,14 @@ export function createTimeFormatters(t: TFunction, isDeviceInJapan: boolean) {
     return t('format.monthDay', getDateParts(date));
   }
 
+  /** `10月5日〜10日`, `Oct 5–10`, or `Dec 28 – Jan 2` across months. */
+  function formatDateRange(range: DateRange): string {
+    const startDate = formatMonthDay(range.startDate);
+    return range.startDate.slice(0, 7) === range.endDate.slice(0, 7)
+      ? t('format.sameMonthRange', { startDate, endDay: getDateParts(range.endDate).day })
+      : t('format.dateRange', { startDate, endDate: formatMonthDay(range.endDate) });
+  }
+
   /** `今日`, `Tomorrow`, or the short date when it is more than one day from `now`. */
   function formatRelativeDate(date: LocalDate, now: Instant): string {
     const dayCount = countDaysBetween(toLocalDate(now), date);
@@ -86,6 +95,7 @@ export function createTimeFormatters(t: TFunction, isDeviceInJapan: boolean) {
     formatDate,
     formatShortDate,
     formatMonthDay,
+    formatDateRange,
     formatRelativeDate,
     formatLocalTime,
     formatTime,

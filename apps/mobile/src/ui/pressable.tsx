@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
@@ -7,26 +8,38 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { WasSwipedContext } from './swipe-context';
+
 type PressableProps = Omit<NativePressableProps, 'style'> & {
-  /** `scale` suits a button or card; `dim` suits a full-width row. */
-  feedback?: 'scale' | 'dim';
+  /** `scale` suits a button or card, `dim` a full-width row, and `highlight` an empty overlay. */
+  feedback?: 'scale' | 'dim' | 'highlight';
   style?: StyleProp<ViewStyle>;
 };
 
-export function Pressable({ feedback = 'scale', style, ...pressableProps }: PressableProps) {
+export function Pressable({
+  feedback = 'scale',
+  style,
+  onPress,
+  ...pressableProps
+}: PressableProps) {
   const isMotionReduced = useReducedMotion();
-  const pressedStyle = feedback === 'scale' && !isMotionReduced ? styles.scaled : styles.dimmed;
+  const wasSwiped = use(WasSwipedContext);
+  const pressedStyle = styles[feedback === 'scale' && isMotionReduced ? 'dim' : feedback];
 
   return (
     <NativePressable
       role="button"
       style={({ pressed }) => [style, pressed && pressedStyle]}
+      onPress={(event) => {
+        if (!wasSwiped()) onPress?.(event);
+      }}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  scaled: { opacity: 0.8, transform: [{ scale: 0.97 }] },
-  dimmed: { opacity: 0.55 },
+  scale: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+  dim: { opacity: 0.55 },
+  highlight: { backgroundColor: '#80808033' },
 });

@@ -7,6 +7,10 @@ import { Pressable } from './pressable';
 import { ScreenFrame, type ScreenContentProps } from './screen-frame';
 import { Text } from './text';
 import { SCREEN_MARGIN, SPACING } from './tokens';
+import { useIsNarrow } from './use-is-narrow';
+
+const NARROW_TITLE_SIZE = 20;
+const MAX_NARROW_TITLE_LENGTH = 8;
 
 type TabScreenProps = ScreenContentProps & {
   title: string;
@@ -25,12 +29,16 @@ export function TabScreen({
   actions,
   ...contentProps
 }: TabScreenProps) {
+  // A term's name, such as "Summer break", must fit one line beside two actions.
+  const isTitleTooWide = useIsNarrow() && title.length > MAX_NARROW_TITLE_LENGTH;
+  const titleSize = isTitleTooWide ? NARROW_TITLE_SIZE : undefined;
+
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
         {onTitlePress ? (
           <Pressable hitSlop={SPACING.sm} onPress={onTitlePress} style={styles.line}>
-            <Text variant="screenTitle" style={styles.text}>
+            <Text variant="screenTitle" size={titleSize} style={styles.text}>
               {title}
             </Text>
             <Icon icon={ChevronDownIcon} size={22} strokeWidth={2.6} />

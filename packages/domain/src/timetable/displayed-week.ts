@@ -15,7 +15,7 @@ import {
 } from '../time.ts';
 
 /** The grid has no Sunday, so a Sunday belongs with the week that follows it. */
-function getGridWeekStart(date: LocalDate): LocalDate {
+export function getGridWeekStart(date: LocalDate): LocalDate {
   return getWeekStart(addDays(date, 1));
 }
 

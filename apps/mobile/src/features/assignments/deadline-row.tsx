@@ -11,6 +11,7 @@ import { AssignmentSummary } from '../../shared/assignment-summary';
 import { DeadlineStatus } from '../../shared/deadline-status';
 import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { Icon } from '../../ui/icon';
+import { WasSwipedContext } from '../../ui/swipe-context';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/text-scale';
 import { createThemedStyles } from '../../ui/theme';
@@ -30,10 +31,6 @@ export function DeadlineRow({
     setDone({ assignment, isDone: true }, { onError: restoreRow }),
   );
 
-  function openAssignment() {
-    if (!dismissal.wasSwiped()) router.push(getAssignmentPath(assignment.id));
-  }
-
   return (
     <Animated.View style={dismissal.containerStyle}>
       <Animated.View aria-hidden style={[styles.action, dismissal.actionStyle]}>
@@ -49,15 +46,17 @@ export function DeadlineRow({
           onLayout={dismissal.measureContent}
           style={[styles.content, dismissal.contentStyle]}
         >
-          <AssignmentSummary
-            assignment={assignment}
-            courseTitle={courseTitle}
-            tint={tint}
-            onOpen={openAssignment}
-            onToggleDone={dismissal.dismissRow}
-            isStacked={isLargeText}
-            status={assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}
-          />
+          <WasSwipedContext value={dismissal.wasSwiped}>
+            <AssignmentSummary
+              assignment={assignment}
+              courseTitle={courseTitle}
+              tint={tint}
+              onOpen={() => router.navigate(getAssignmentPath(assignment.id))}
+              onToggleDone={dismissal.dismissRow}
+              isStacked={isLargeText}
+              status={assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}
+            />
+          </WasSwipedContext>
         </Animated.View>
       </GestureDetector>
     </Animated.View>

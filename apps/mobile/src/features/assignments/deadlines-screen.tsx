@@ -18,7 +18,7 @@ import { SyncButton } from './sync-button';
 import { useDeadlineSync } from './use-deadline-sync';
 
 function openNewAssignment() {
-  router.push('/assignment/new');
+  router.navigate('/assignment/new');
 }
 
 export function DeadlinesScreen() {
@@ -39,7 +39,7 @@ export function DeadlinesScreen() {
           <IconButton
             icon={HistoryIcon}
             label={t('assignments.completed.title')}
-            onPress={() => router.push('/completed-assignments')}
+            onPress={() => router.navigate('/completed-assignments')}
           />
           <IconButton
             icon={PlusIcon}

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../data/device-hooks';
 import { Banner } from '../../ui/banner';
 
 export function openLinkScreen(): void {
-  router.push('/lms-link');
+  router.navigate('/lms-link');
 }
 
 export function SyncBanner({ link, onRetry }: { link: LmsLink; onRetry: () => void }) {

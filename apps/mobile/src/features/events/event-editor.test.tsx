@@ -27,6 +27,15 @@ async function attachPhoto(): Promise<void> {
   await screen.findByLabelText('Attached photo');
 }
 
+it('leads from a tapped slot to course search', async () => {
+  await renderApp({ path: NEW_EVENT_PATH });
+
+  await pressButton('Find a course for this period');
+
+  expect(await screen.findByRole('button', { name: /Tue/ })).toBeVisible();
+  expect(screen.getByRole('searchbox')).toBeVisible();
+});
+
 describe('saving', () => {
   it('stores a tapped slot as weekly for the selected term', async () => {
     const { context } = await renderTitledEvent();

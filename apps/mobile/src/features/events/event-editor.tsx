@@ -1,7 +1,8 @@
 import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -30,11 +31,13 @@ const TITLE_KEYS = {
   exam: { new: 'events.newExamTitle', stored: 'events.editExamTitle' },
 } as const;
 
-export function EventEditor({ draft, isNew }: { draft: EventDraft; isNew: boolean }) {
+type EventEditorProps = { draft: EventDraft; isNew: boolean; banner: ReactNode };
+
+export function EventEditor({ draft, isNew, banner }: EventEditorProps) {
   const { t } = useTranslation();
   const form = useForm<EventFormValues>({
     defaultValues: draft.values,
-    resolver: yupResolver(createEventSchema(t)),
+    resolver: standardSchemaResolver(createEventSchema(t)),
   });
   const { control } = form;
   const { field: hue } = useController({ control, name: 'hue' });
@@ -62,6 +65,7 @@ export function EventEditor({ draft, isNew }: { draft: EventDraft; isNew: boolea
       savedMessage={t('events.saved')}
       deletion={isNew ? undefined : deletion}
     >
+      {banner}
       <ListGroup>
         <FormTextField
           control={control}

@@ -8,6 +8,7 @@ import { NotFoundState } from '../../ui/not-found-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { createStoredEventDraft } from './event-drafts';
 import { EventEditor } from './event-editor';
+import { WithdrawnExamBanner } from './withdrawn-exam-banner';
 
 export function EventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -21,7 +22,10 @@ function StoredEventEditor({ id }: { id: string }) {
   // Read once, so that after a delete the editor stays until the screen has closed.
   const [draft] = useState(() => event && createStoredEventDraft(event, calendars, today));
 
-  if (draft) return <EventEditor draft={draft} isNew={false} />;
+  if (draft) {
+    const banner = draft.examId !== null && <WithdrawnExamBanner examId={draft.examId} />;
+    return <EventEditor draft={draft} isNew={false} banner={banner} />;
+  }
   return (
     <StackScreen navigation="close">
       <NotFoundState />

@@ -1,5 +1,5 @@
 import type { Slot } from '@campus/domain/courses/course';
-import type { LocalDate } from '@campus/domain/time';
+import { isLocalDate, type LocalDate } from '@campus/domain/time';
 
 /** A deep link can carry any text, so a malformed parameter counts as absent. */
 export type NewEventParams = {
@@ -11,8 +11,7 @@ export type NewEventParams = {
 };
 
 export function parseDateParam({ date = '' }: NewEventParams): LocalDate | null {
-  const isDate = /^\d{4}-\d{2}-\d{2}$/.test(date) && !Number.isNaN(Date.parse(date));
-  return isDate ? date : null;
+  return isLocalDate(date) ? date : null;
 }
 
 export function parseSlotParams({ day = '', period = '' }: NewEventParams): Slot | null {

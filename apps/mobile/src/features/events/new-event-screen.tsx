@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/i18n-provider';
 import { createExamDraft, createPersonalEventDraft } from './event-drafts';
 import { EventEditor } from './event-editor';
 import { parseDateParam, parseSlotParams, type NewEventParams } from './new-event-params';
+import { SlotSearchBanner } from './slot-search-banner';
 
 export function NewEventScreen() {
   const params = useLocalSearchParams<NewEventParams>();
@@ -19,6 +20,7 @@ export function NewEventScreen() {
   const selectedTerm = useSelectedTerm();
   const settings = useSettings();
   const registration = useRegistration(params.courseId ?? null);
+  const slot = parseSlotParams(params);
 
   const [draft] = useState(() => {
     const id = device.createUuid();
@@ -28,8 +30,8 @@ export function NewEventScreen() {
       const title = t('events.examName', { course: formatCourseTitle(registration.course) });
       return createExamDraft(sources, { date, registration, title });
     }
-    return createPersonalEventDraft(sources, { date, slot: parseSlotParams(params) });
+    return createPersonalEventDraft(sources, { date, slot });
   });
 
-  return <EventEditor draft={draft} isNew />;
+  return <EventEditor draft={draft} isNew banner={slot && <SlotSearchBanner slot={slot} />} />;
 }

@@ -35,7 +35,7 @@ export function OnboardingScreen() {
   useEffect(() => {
     if (!isOnboarded) return;
     router.dismissTo('/');
-    if (shouldLinkRef.current) router.push('/lms-link');
+    if (shouldLinkRef.current) router.navigate('/lms-link');
   }, [isOnboarded]);
 
   function finishOnboarding(shouldLink: boolean): void {

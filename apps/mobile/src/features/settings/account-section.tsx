@@ -30,7 +30,7 @@ export function AccountSection() {
           leading={<IconTile icon={GraduationCapIcon} tint={link ? linkedTint : 'accent'} />}
           title="manaba"
           subtitle={link ? describeLink(link) : t('settings.account.guest')}
-          onPress={() => router.push('/lms-link')}
+          onPress={() => router.navigate('/lms-link')}
         />
       </ListGroup>
     </Section>

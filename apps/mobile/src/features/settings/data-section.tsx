@@ -47,7 +47,12 @@ export function DataSection() {
       <Section title={t('settings.data.title')}>
         <ListGroup>
           {LINKS.map(({ titleKey, icon, path }) => (
-            <ListRow key={path} icon={icon} title={t(titleKey)} onPress={() => router.push(path)} />
+            <ListRow
+              key={path}
+              icon={icon}
+              title={t(titleKey)}
+              onPress={() => router.navigate(path)}
+            />
           ))}
         </ListGroup>
       </Section>

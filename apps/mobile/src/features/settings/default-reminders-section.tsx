@@ -29,11 +29,18 @@ function DefaultRow({ settingKey, icon }: (typeof DEFAULT_ROWS)[number]) {
   const { mutate: saveSettings } = useAppMutation(updateSettings);
   const { mutate: requestPermission } = useAppMutation(requestNotificationPermission);
   const [isOpen, setIsOpen] = useState(false);
+  const [selectedOffsets, setSelectedOffsets] = useState(offsets);
   const title = t(`settings.defaults.${settingKey}`);
+
+  function openSheet(): void {
+    setSelectedOffsets(offsets);
+    setIsOpen(true);
+  }
 
   function closeSheet(): void {
     setIsOpen(false);
-    if (offsets.length > 0) requestPermission();
+    saveSettings({ [settingKey]: selectedOffsets });
+    if (selectedOffsets.length > 0) requestPermission();
   }
 
   return (
@@ -45,7 +52,7 @@ function DefaultRow({ settingKey, icon }: (typeof DEFAULT_ROWS)[number]) {
           joinParts(offsets.map((offset) => t(`common.reminderOffset.${offset}`))) ||
           t('common.none')
         }
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <Sheet
         isOpen={isOpen}
@@ -54,10 +61,7 @@ function DefaultRow({ settingKey, icon }: (typeof DEFAULT_ROWS)[number]) {
         message={t('settings.defaults.footnote')}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >
-        <ReminderOffsetPicker
-          value={offsets}
-          onChange={(value) => saveSettings({ [settingKey]: value })}
-        />
+        <ReminderOffsetPicker value={selectedOffsets} onChange={setSelectedOffsets} />
       </Sheet>
     </>
   );

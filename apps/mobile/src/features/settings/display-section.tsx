@@ -4,27 +4,19 @@ import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 
 import { useAppMutation } from '../../data/app-context-hooks';
-import {
-  useCalendars,
-  useCurrentTerm,
-  useSelectedTerm,
-  useSelectTerm,
-} from '../../data/calendar/calendar-hooks';
+import { useSelectedTerm } from '../../data/calendar/calendar-hooks';
 import { updateSettings } from '../../data/settings/settings';
 import { useSettings } from '../../data/settings/settings-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
+import { TermPickerSheet } from '../../shared/term-picker-sheet';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { TermPickerSheet } from '../../ui/term-picker-sheet';
 import { ChoiceRow } from './choice-row';
 
 function TermRow() {
   const { t, joinParts, formatAcademicYear, formatTerm } = useFormatters();
-  const calendars = useCalendars();
-  const currentTerm = useCurrentTerm();
   const selectedTerm = useSelectedTerm();
-  const selectTerm = useSelectTerm();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -38,14 +30,7 @@ function TermRow() {
         ])}
         onPress={() => setIsOpen(true)}
       />
-      <TermPickerSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        calendars={calendars}
-        currentTerm={currentTerm}
-        selectedTerm={selectedTerm}
-        onSelect={selectTerm}
-      />
+      <TermPickerSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

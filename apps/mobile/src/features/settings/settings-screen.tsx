@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../data/app-context-hooks';
-import { useNotificationPermission } from '../../data/notifications/notification-permission';
-import { NotificationsOffBanner } from '../../ui/notifications-off-banner';
+import { PermissionBanner } from '../../shared/permission-banner';
 import { StackScreen } from '../../ui/stack-screen';
 import { Text } from '../../ui/text';
 import { AccountSection } from './account-section';
@@ -15,13 +14,10 @@ import { TravelSection } from './travel-section';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { device } = useServices();
-  const permission = useNotificationPermission();
 
   return (
     <StackScreen title={t('settings.title')}>
-      {permission?.status === 'denied' && (
-        <NotificationsOffBanner onOpenSettings={device.openSystemSettings} />
-      )}
+      <PermissionBanner />
       <AccountSection />
       <DisplaySection />
       <NotificationsSection />

@@ -37,15 +37,17 @@ describe('settings', () => {
     expect(await screen.findByRole('heading', { name: '設定' })).toBeVisible();
   });
 
-  it('changes the default reminders of courses', async () => {
+  it('saves every default reminder chosen for courses', async () => {
     const { user, context } = await renderApp({ path: '/settings' });
 
     await user.press(screen.getByRole('button', { name: /^Courses/ }));
     await user.press(await screen.findByRole('checkbox', { name: '10 min before' }));
+    await user.press(screen.getByRole('checkbox', { name: '30 min before' }));
+    await user.press(screen.getByRole('button', { name: 'Done' }));
 
     await waitFor(async () =>
       expect(await readSettings(context.personalDatabase)).toMatchObject({
-        courseReminderOffsets: [10],
+        courseReminderOffsets: [10, 30],
       }),
     );
   });

@@ -36,7 +36,7 @@ export function TravelSection() {
               ? selectText(language, homeStopName, stopGroups?.get(homeStopName)?.nameEn ?? null)
               : t('settings.travel.notSet')
           }
-          onPress={() => router.push('/bus-stops?purpose=home')}
+          onPress={() => router.navigate('/home-stop')}
         />
         <SwitchRow
           icon={BusFrontIcon}

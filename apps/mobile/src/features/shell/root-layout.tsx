@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../../ui/theme';
 import { useAppLifecycle } from './use-app-lifecycle';
 
-// These slide up but stay in the stack: a native modal would cover the toasts.
+// These slide up but stay in the stack, so that a screen opened from one is pushed as usual.
 const TASK_ROUTES = new Set([
   'assignment/[id]',
   'assignment/new',
@@ -13,6 +13,7 @@ const TASK_ROUTES = new Set([
   'course-search',
   'event/[id]',
   'event/new',
+  'home-stop',
   'import-courses',
   'import-rooms',
   'lms-link',

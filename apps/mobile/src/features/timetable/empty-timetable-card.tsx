@@ -26,7 +26,7 @@ export function EmptyTimetableCard() {
         icon={DownloadIcon}
         variant="tinted"
         size="medium"
-        onPress={() => router.push('/import-courses')}
+        onPress={() => router.navigate('/import-courses')}
       />
     </Card>
   );

@@ -71,7 +71,7 @@ export function NextClassCard() {
 
   if (!next) {
     return (
-      <Card onPress={() => router.push(getAgendaPath(today))} style={styles.card}>
+      <Card onPress={() => router.navigate(getAgendaPath(today))} style={styles.card}>
         <Icon icon={MoonStarIcon} color="accent" />
         <Text variant="label" maxScale={MAX_CARD_TEXT_SCALE} style={styles.texts}>
           {t('timetable.nextClass.noneTitle')}
@@ -81,7 +81,7 @@ export function NextClassCard() {
   }
   const firstClass = firstClasses.find(({ key }) => key === next.key);
   return (
-    <Card onPress={() => router.push(getAgendaPath(next.date))} style={styles.card}>
+    <Card onPress={() => router.navigate(getAgendaPath(next.date))} style={styles.card}>
       <HueBar hue={next.hue} />
       <View style={styles.texts}>
         <Text variant="rowTitle" maxScale={MAX_CARD_TEXT_SCALE} numberOfLines={1}>

@@ -37,7 +37,7 @@ export function TimetableMenu({ onShiftWeek }: { onShiftWeek: (weekCount: number
 
   function openLink(path: string): void {
     setIsOpen(false);
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

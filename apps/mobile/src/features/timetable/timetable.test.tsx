@@ -6,7 +6,9 @@ import {
   buildSchedule,
 } from '@campus/domain/test/builders';
 import { toInstant } from '@campus/domain/time';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { launchApp, renderApp, waitForDerivedState } from '../../../test/render-app';
 import { seedContext } from '../../../test/seed';
@@ -32,8 +34,43 @@ describe('grid', () => {
     await renderApp({ services: createServicesAt('2027-01-13', '08:00') });
 
     expect(
-      screen.getByRole('button', { name: /Wed, 13, as Mon, Monday’s timetable/ }),
+      screen.getByRole('button', { name: 'Wednesday, Jan 13, Today, Monday’s timetable' }),
     ).toBeVisible();
+  });
+
+  it('says that a course does not meet on a holiday', async () => {
+    const course = buildCourse({ schedules: [buildSchedule(['fall_C'], { 1: [3] })] });
+    await renderApp({
+      registrations: [buildRegistration({ course })],
+      services: createServicesAt('2027-01-12', '08:00'),
+    });
+
+    expect(
+      screen.getByRole('button', { name: /^Monday, Period 3, .*Does not meet on this date$/ }),
+    ).toBeVisible();
+  });
+
+  it('labels a canceled class in its cell', async () => {
+    await renderApp({
+      registrations: [{ ...registration, attendance: { '2027-01-26': 'canceled' } }],
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Tuesday, Periods 3–4, Information Theory, Canceled' }),
+    ).toHaveTextContent(/Canceled/);
+  });
+
+  it('opens one screen on a double tap', async () => {
+    const { user } = await renderApp({ registrations: [registration] });
+    const cell = screen.getByRole('button', { name: TUESDAY_CELL });
+
+    await act(async () => {
+      await fireEvent.press(cell);
+      await fireEvent.press(cell);
+    });
+    await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('tab', { name: 'Timetable' })).toBeVisible();
   });
 
   it('offers both a course and the event that overlaps it', async () => {
@@ -93,6 +130,46 @@ describe('grid', () => {
     const statements = services.sql.statements.map(({ statement }) => statement);
     expect(statements.length).toBeLessThanOrEqual(10);
     expect(statements.join()).not.toMatch(/"course(s|_\w+)"/);
+  });
+});
+
+describe('week swipe', () => {
+  async function swipeWeek(translationX: number, state: State = State.END): Promise<void> {
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('week-swipe'), [
+        { translationX, state: State.ACTIVE },
+        { translationX, state },
+      ]),
+    );
+  }
+
+  it.each([
+    { translationX: -120, expectedText: 'Feb 1–6 · Week 5' },
+    { translationX: 120, expectedText: 'Jan 18–23 · Week 3' },
+    { translationX: -40, expectedText: 'Tue, Jan 26 · Week 4' },
+  ])('shows "$expectedText" after $translationX points', async ({ translationX, expectedText }) => {
+    await renderApp();
+
+    await swipeWeek(translationX);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it('keeps the week when the system cancels the gesture', async () => {
+    await renderApp();
+
+    await swipeWeek(-120, State.CANCELLED);
+
+    expect(screen.getByText('Tue, Jan 26 · Week 4')).toBeVisible();
+  });
+
+  it('returns to this week', async () => {
+    const { user } = await renderApp();
+    await swipeWeek(-120);
+
+    await user.press(await screen.findByRole('button', { name: 'Back to this week' }));
+
+    expect(screen.getByText('Tue, Jan 26 · Week 4')).toBeVisible();
   });
 });
 

@@ -30,7 +30,7 @@ export function UnscheduledStrip({ term }: { term: AcademicTerm }) {
       {registrations.map(({ courseId, course, hue }) => (
         <Pressable
           key={courseId}
-          onPress={() => router.push(getCoursePath(courseId))}
+          onPress={() => router.navigate(getCoursePath(courseId))}
           style={styles.target}
         >
           <View style={[styles.chip, { backgroundColor: tints[hue].fill }]}>

@@ -1,7 +1,11 @@
 import { getTermRange, resolveCalendar } from '@campus/domain/calendar/resolve-calendar';
 import { getAcademicYear, type AcademicTerm } from '@campus/domain/calendar/term';
 import { addDays, isDateInRange, type LocalDate } from '@campus/domain/time';
-import { getInitialWeekStart, getWeekNumber } from '@campus/domain/timetable/displayed-week';
+import {
+  getGridWeekStart,
+  getInitialWeekStart,
+  getWeekNumber,
+} from '@campus/domain/timetable/displayed-week';
 import { useState } from 'react';
 
 import { useCalendars } from '../../data/calendar/calendar-hooks';
@@ -11,13 +15,15 @@ import { useFormatters } from '../../i18n/i18n-provider';
 type DisplayedWeek = {
   weekStart: LocalDate;
   description: string;
-  /** The count of weeks from the term's initial week. */
-  weekOffset: number;
+  /** Names the week that `resetWeek` returns to. Null while that week is displayed. */
+  resetLabel: string | null;
   shiftWeek: (weekCount: number) => void;
+  resetWeek: () => void;
 };
 
 export function useDisplayedWeek(term: AcademicTerm): DisplayedWeek {
-  const { t, joinParts, formatDate, formatMonthDay, formatAcademicYear } = useFormatters();
+  const { t, joinParts, formatDate, formatDateRange, formatMonthDay, formatAcademicYear } =
+    useFormatters();
   const calendars = useCalendars();
   const today = useToday();
   const initialWeekStart = getInitialWeekStart(calendars, term, today);
@@ -26,30 +32,38 @@ export function useDisplayedWeek(term: AcademicTerm): DisplayedWeek {
   const weekOffset = shift.origin === initialWeekStart ? shift.weekOffset : 0;
 
   const weekStart = addDays(initialWeekStart, 7 * weekOffset);
-  const weekEnd = addDays(weekStart, 5);
+  const week = { startDate: weekStart, endDate: addDays(weekStart, 5) };
   const calendar = resolveCalendar(calendars, term.academicYear);
   const termRange = getTermRange(calendar, term.term);
   const weekNumber = getWeekNumber(termRange, weekStart);
 
+  /** One note fits beside the dates on a narrow phone, so the most important one is returned. */
+  function getNote(): string | null {
+    if (calendar.isProvisional) return t('timetable.provisionalDates');
+    if (week.endDate < termRange.startDate) {
+      return t('timetable.termStartsOn', { date: formatMonthDay(termRange.startDate) });
+    }
+    if (weekNumber === null) return null;
+    return t('timetable.weekNumber', { weekNumber: String(weekNumber) });
+  }
+
   const description = joinParts([
     term.academicYear !== getAcademicYear(today) && formatAcademicYear(term.academicYear),
-    isDateInRange(today, { startDate: weekStart, endDate: weekEnd })
-      ? formatDate(today)
-      : t('timetable.weekRange', {
-          startDate: formatMonthDay(weekStart),
-          endDate: formatMonthDay(weekEnd),
-        }),
-    weekNumber !== null && t('timetable.weekNumber', { weekNumber: String(weekNumber) }),
-    weekEnd < termRange.startDate &&
-      t('timetable.termStartsOn', { date: formatMonthDay(termRange.startDate) }),
-    calendar.isProvisional && t('timetable.provisionalDates'),
+    isDateInRange(today, week) ? formatDate(today) : formatDateRange(week),
+    getNote(),
   ]);
+
+  const resetLabel =
+    initialWeekStart === getGridWeekStart(today)
+      ? t('timetable.backToThisWeek')
+      : t('timetable.backToDate', { date: formatMonthDay(initialWeekStart) });
 
   return {
     weekStart,
     description,
-    weekOffset,
+    resetLabel: weekOffset === 0 ? null : resetLabel,
     shiftWeek: (weekCount) =>
       setShift({ origin: initialWeekStart, weekOffset: weekOffset + weekCount }),
+    resetWeek: () => setShift({ origin: initialWeekStart, weekOffset: 0 }),
   };
 }

@@ -3,7 +3,7 @@ import { defineText } from '../define-text';
 export const settingsText = defineText({
   en: {
     title: 'Settings',
-    system: 'Same as device',
+    system: 'System',
     account: {
       title: 'Account',
       guest: 'Link it to sync your assignments',
@@ -93,7 +93,7 @@ export const settingsText = defineText({
     system: '端末に合わせる',
     account: {
       title: 'アカウント',
-      guest: '連携すると課題が自動で届きます',
+      guest: '連携して課題を自動で取得',
       linked: '連携中',
       lastSynced: '最終同期: {{dateTime}}',
       needsAttention: '同期の確認が必要です',
@@ -115,7 +115,7 @@ export const settingsText = defineText({
       exactAlarms: '時刻どおりの通知を許可',
       exactAlarmsHint: '未許可だと通知が遅れることも',
       calendarNotices: '学年暦のお知らせ',
-      calendarNoticesHint: '振替授業日と履修登録期限の前夜',
+      calendarNoticesHint: '振替授業や履修期限の前夜',
     },
     defaults: {
       title: 'リマインダーの初期設定',
@@ -145,7 +145,7 @@ export const settingsText = defineText({
       clear: 'すべてのデータを削除',
       clearTitle: 'すべて削除しますか？',
       clearMessage:
-        '時間割・予定・写真・課題・ポイント・リマインダー・manaba のパスワードを、この端末から削除します。元には戻せません。',
+        '時間割・予定・写真・課題・ポイント・リマインダー・manaba のパスワードを、この端末から削除します。\n元には戻せません。',
       clearConfirm: '削除する',
       cleared: 'すべてのデータを削除しました',
     },

@@ -9,6 +9,7 @@ import {
   type OccurrenceEntry,
 } from '@campus/domain/timetable/agenda';
 import { router } from 'expo-router';
+import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
@@ -63,7 +64,7 @@ function OccurrenceRow({ occurrence, transfer }: OccurrenceEntry) {
             {isExam && <Badge label={t('timetable.agenda.exam')} tint="danger" />}
           </>
         }
-        onPress={() => router.push(getOccurrencePath(occurrence))}
+        onPress={() => router.navigate(getOccurrencePath(occurrence))}
       />
     </View>
   );
@@ -84,7 +85,10 @@ function DeadlineRow({
       subtitle={
         registration ? formatCourseTitle(registration.course) : (assignment.courseTitle ?? '')
       }
-      onPress={() => router.push(getAssignmentPath(assignment.id))}
+      badges={
+        <Badge label={t('timetable.agenda.assignment')} icon={ListChecksIcon} tint="warning" />
+      }
+      onPress={() => router.navigate(getAssignmentPath(assignment.id))}
     />
   );
 }

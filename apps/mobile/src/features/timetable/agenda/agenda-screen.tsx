@@ -1,5 +1,6 @@
+import type { Assignment } from '@campus/domain/assignments/assignment';
 import { createRegistrationLookup } from '@campus/domain/assignments/assignment-course';
-import { addDays, isLocalDate } from '@campus/domain/time';
+import { addDays, isLocalDate, type LocalDate } from '@campus/domain/time';
 import { listAgendaDays, type AgendaDay } from '@campus/domain/timetable/agenda';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
@@ -16,6 +17,7 @@ import { useTimetable } from '../../../data/timetable/timetable-hooks';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { IconButton } from '../../../ui/icon-button';
+import { QueryState } from '../../../ui/query-state';
 import { StackScreen } from '../../../ui/stack-screen';
 import { AgendaDaySection } from './agenda-day-section';
 
@@ -29,21 +31,16 @@ function isException({ academicDay }: AgendaDay): boolean {
   return academicDay.kind === 'no_class' || academicDay.kind === 'substitute';
 }
 
+function openNewEvent(date: LocalDate): void {
+  router.navigate(`/event/new?date=${date}`);
+}
+
 export function AgendaScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { date = today } = useLocalSearchParams<{ date?: string }>();
   const startDate = isLocalDate(date) ? date : today;
-  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
-  const timetable = useTimetable();
-  const { travelMode } = useSettings();
-  const assignments = useAssignmentsQuery().data ?? [];
-  const buildings = useBuildingsQuery().data?.items ?? [];
-
-  const range = { startDate, endDate: addDays(startDate, dayCount - 1) };
-  const days = listAgendaDays(timetable, assignments, range, { buildings, travelMode });
-  const findRegistration = createRegistrationLookup(timetable.registrations);
-  const addEvent = (): void => router.push(`/event/new?date=${startDate}`);
+  const assignmentsQuery = useAssignmentsQuery();
 
   return (
     <StackScreen
@@ -53,10 +50,32 @@ export function AgendaScreen() {
           icon={PlusIcon}
           label={t('timetable.addEvent')}
           variant="primary"
-          onPress={addEvent}
+          onPress={() => openNewEvent(startDate)}
         />
       }
     >
+      <QueryState query={assignmentsQuery}>
+        {(assignments) => <AgendaDays startDate={startDate} assignments={assignments} />}
+      </QueryState>
+    </StackScreen>
+  );
+}
+
+type AgendaDaysProps = { startDate: LocalDate; assignments: readonly Assignment[] };
+
+function AgendaDays({ startDate, assignments }: AgendaDaysProps) {
+  const { t } = useTranslation();
+  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
+  const timetable = useTimetable();
+  const { travelMode } = useSettings();
+  const buildings = useBuildingsQuery().data?.items ?? [];
+
+  const range = { startDate, endDate: addDays(startDate, dayCount - 1) };
+  const days = listAgendaDays(timetable, assignments, range, { buildings, travelMode });
+  const findRegistration = createRegistrationLookup(timetable.registrations);
+
+  return (
+    <>
       {days.some(hasItems) ? (
         days
           .filter((day, index) => index === 0 || hasItems(day) || isException(day))
@@ -72,7 +91,11 @@ export function AgendaScreen() {
           icon={CoffeeIcon}
           title={t('timetable.agenda.emptyTitle')}
           hint={t('timetable.agenda.emptyHint')}
-          action={{ label: t('timetable.addEvent'), icon: CalendarPlusIcon, onPress: addEvent }}
+          action={{
+            label: t('timetable.addEvent'),
+            icon: CalendarPlusIcon,
+            onPress: () => openNewEvent(startDate),
+          }}
         />
       )}
       <Button
@@ -81,6 +104,6 @@ export function AgendaScreen() {
         size="medium"
         onPress={() => setDayCount(dayCount + PAGE_DAY_COUNT)}
       />
-    </StackScreen>
+    </>
   );
 }

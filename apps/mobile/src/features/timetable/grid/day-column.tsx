@@ -34,22 +34,20 @@ export function DayColumn({ gridDay, rows, isDimmed, onCellPress, children }: Pr
           weekday: formatWeekday(day, 'long'),
           periods: formatPeriods(range),
         })}
-        onPress={() => router.push(`/event/new?date=${date}&day=${day}&period=${period}`)}
+        onPress={() => router.navigate(`/event/new?date=${date}&day=${day}&period=${period}`)}
         style={[styles.emptyCell, getCellLayout(rows, range), isDimmed && styles.dimmed]}
       />
     );
   }
 
   function renderItemCell(cell: GridCell): ReactNode {
-    const isCanceled =
-      cell.item.kind === 'course' && cell.item.registration.attendance[date] === 'canceled';
     return (
       <ItemCell
         key={`${cell.firstPeriod}/${cell.laneIndex}`}
         cell={cell}
-        day={day}
+        date={date}
         layout={getCellLayout(rows, cell)}
-        isDimmed={cell.item.kind === 'course' && (isDimmed || isCanceled)}
+        isDayDimmed={isDimmed}
         onPress={onCellPress}
       />
     );

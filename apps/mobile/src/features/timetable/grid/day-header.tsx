@@ -13,66 +13,74 @@ import type { DayLabel } from '../day-labels';
 import { getColumnWeight } from './grid-layout';
 
 const MAX_HEADER_TEXT_SCALE = 1.2;
+const HEADER_RADIUS = 12;
 
 type Props = { gridDay: GridDay; label: DayLabel | null; isToday: boolean };
 
 export function DayHeader({ gridDay, label, isToday }: Props) {
   const styles = useStyles();
-  const { t, formatWeekday } = useFormatters();
+  const { t, formatMonthDay, formatWeekday } = useFormatters();
   const { academicDay, hiddenEventCount } = gridDay;
   const { date } = academicDay;
   const secondaryColor = isToday ? 'onAccent' : 'textSecondary';
-  const accessibilityLabel = [
-    formatWeekday(getWeekday(date)),
-    Number(date.slice(8)),
-    label?.short,
-    label?.long !== label?.short && label?.long,
+  const labelParts = [
+    formatWeekday(getWeekday(date), 'long'),
+    formatMonthDay(date),
     isToday && t('format.today'),
+    label?.long,
     hiddenEventCount > 0 && t('timetable.hiddenEvents', { count: hiddenEventCount }),
   ];
 
   return (
-    <Pressable
-      aria-label={accessibilityLabel.filter(Boolean).join(', ')}
-      onPress={() => router.push(getAgendaPath(date))}
-      style={[styles.header, { flex: getColumnWeight(gridDay) }, isToday && styles.today]}
-    >
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={secondaryColor}
-        maxScale={MAX_HEADER_TEXT_SCALE}
-      >
-        {formatWeekday(getWeekday(date))}
-      </Text>
-      <Text
-        variant="headerTitle"
-        weight="heavy"
-        color={isToday || label ? secondaryColor : 'text'}
-        maxScale={MAX_HEADER_TEXT_SCALE}
-        isTabular
-      >
-        {Number(date.slice(8))}
-      </Text>
-      {label && (
+    <View style={[styles.header, { flex: getColumnWeight(gridDay) }, isToday && styles.today]}>
+      <View aria-hidden style={styles.texts}>
         <Text
-          variant="badge"
-          size={10}
-          color={!isToday && academicDay.kind === 'substitute' ? 'warning' : secondaryColor}
-          maxScale={1}
-          numberOfLines={1}
-          style={styles.label}
+          variant="caption"
+          weight="semibold"
+          color={secondaryColor}
+          maxScale={MAX_HEADER_TEXT_SCALE}
         >
-          {label.short}
+          {formatWeekday(getWeekday(date))}
         </Text>
-      )}
+        <Text
+          variant="headerTitle"
+          weight="heavy"
+          color={isToday || label ? secondaryColor : 'text'}
+          maxScale={MAX_HEADER_TEXT_SCALE}
+          isTabular
+        >
+          {Number(date.slice(8))}
+        </Text>
+        {label && (
+          <Text
+            variant="badge"
+            size={10}
+            color={!isToday && academicDay.kind === 'substitute' ? 'warning' : secondaryColor}
+            maxScale={1}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label.short}
+          </Text>
+        )}
+      </View>
       {hiddenEventCount > 0 && <View style={[styles.dot, isToday && styles.todayDot]} />}
-    </Pressable>
+      {/* The button has no children, so its name need not repeat their abbreviations. */}
+      <Pressable
+        feedback="highlight"
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        accessibilityHint={t('timetable.opensAgenda')}
+        onPress={() => router.navigate(getAgendaPath(date))}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingVertical: 3, borderRadius: 12 },
+  header: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 3, borderRadius: HEADER_RADIUS },
+  texts: { alignItems: 'center' },
+  button: { position: 'absolute', inset: 0, borderRadius: HEADER_RADIUS },
   today: { backgroundColor: colors.accent },
   label: { marginHorizontal: -4, maxWidth: 64, letterSpacing: -0.2 },
   dot: {

@@ -8,7 +8,7 @@ export const CELL_GAP = 3;
 
 const SATURDAY = 6;
 const LAST_DAYTIME_PERIOD = 6;
-const UNUSED_WEIGHT: number = 0.58;
+const UNUSED_WEIGHT = 0.58;
 const MIN_ROW_HEIGHT = 56;
 
 export type RowLayout = { top: number; height: number };
@@ -28,7 +28,7 @@ export function layOutRows(
     const isUnused = days.every(({ emptyPeriods }) => emptyPeriods.includes(period));
     return period > LAST_DAYTIME_PERIOD && isUnused ? UNUSED_WEIGHT : 1;
   });
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  const totalWeight = weights.reduce((sum: number, weight) => sum + weight, 0);
   const unitHeight = Math.max(MIN_ROW_HEIGHT, availableHeight / totalWeight);
   let top = 0;
   return weights.map((weight) => {

@@ -1,4 +1,4 @@
-import type { Weekday } from '@campus/domain/time';
+import { getWeekday, type LocalDate } from '@campus/domain/time';
 import type { GridCell } from '@campus/domain/timetable/week-grid';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
@@ -19,29 +19,36 @@ const FOOTER_ROW_HEIGHT = 17;
 
 type Props = {
   cell: GridCell;
-  day: Weekday;
+  date: LocalDate;
   layout: RowLayout;
-  /** The course does not meet on this date. */
-  isDimmed: boolean;
+  /** The selected term's weekly pattern does not apply on `date`. */
+  isDayDimmed: boolean;
   onPress: (cell: GridCell) => void;
 };
 
-export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
+export function ItemCell({ cell, date, layout, isDayDimmed, onPress }: Props) {
   const styles = useStyles();
   const formatters = useFormatters();
   const { t, formatWeekday, formatPeriods } = formatters;
-  const { title, detail, hue, notice } = summarizeItem(cell.item, formatters);
+  const { item } = cell;
+  const summary = summarizeItem(item, formatters);
+  const { title, hue, notice } = summary;
   const tint = useTheme().tints[hue];
-  const isEvent = cell.item.kind === 'event';
+  const isEvent = item.kind === 'event';
+  const isCanceled = !isEvent && item.registration.attendance[date] === 'canceled';
+  const isOffPattern = !isEvent && isDayDimmed;
+  const isDimmed = isCanceled || isOffPattern;
+  const detail = isCanceled ? t('timetable.agenda.canceled') : summary.detail;
   const isShared = cell.laneCount > 1;
   const textColor = isDimmed ? 'textSecondary' : isEvent ? 'text' : hue;
 
   const eventTitles = cell.overlappingEvents.map((event) => event.title).join(', ');
   const label = [
-    formatWeekday(day, 'long'),
+    formatWeekday(getWeekday(date), 'long'),
     formatPeriods(cell),
     title,
     detail,
+    isOffPattern && t('timetable.notOnThisDate'),
     notice,
     eventTitles && t('timetable.alsoEvents', { titles: eventTitles }),
   ];
@@ -77,6 +84,8 @@ export function ItemCell({ cell, day, layout, isDimmed, onPress }: Props) {
             color={isDimmed ? textColor : hue}
             maxScale={1.1}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
           >
             {visibleDetail}
           </Text>

@@ -27,7 +27,7 @@ export function OverlapSheet({ cell, onClose }: { cell: GridCell | null; onClose
           leading: <HueBar hue={hue} />,
         };
       })}
-      onSelect={(path) => router.push(path)}
+      onSelect={(path) => router.navigate(path)}
     />
   );
 }

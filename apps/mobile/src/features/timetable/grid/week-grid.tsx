@@ -19,6 +19,8 @@ import { summarizeItem } from './item-summary';
 import { NowLine } from './now-line';
 import { OverlapSheet } from './overlap-sheet';
 
+const TOP_PADDING = 4;
+
 /** Returns null when the selected term's pattern really applies on the day. */
 function getColumnLabel(
   { academicDay }: GridDay,
@@ -30,8 +32,11 @@ function getColumnLabel(
   if (academicDay.kind === 'vacation' && isInSelectedTerm) return null;
   if (academicDay.kind !== 'regular' || academicDay.term === null)
     return getDayLabel(academicDay, formatters);
-  const termName = formatters.formatTerm(academicDay.term);
-  return isInSelectedTerm ? null : { short: termName, long: termName };
+  if (isInSelectedTerm) return null;
+  return {
+    short: formatters.t(`timetable.day.termShort.${academicDay.term}`),
+    long: formatters.formatTerm(academicDay.term),
+  };
 }
 
 export function WeekGrid({ term, weekStart }: { term: AcademicTerm; weekStart: LocalDate }) {
@@ -52,7 +57,7 @@ export function WeekGrid({ term, weekStart }: { term: AcademicTerm; weekStart: L
 
   function openCell(cell: GridCell): void {
     if (cell.overlappingEvents.length > 0) setOverlappedCell(cell);
-    else router.push(summarizeItem(cell.item, formatters).path);
+    else router.navigate(summarizeItem(cell.item, formatters).path);
   }
 
   return (
@@ -104,9 +109,6 @@ export function WeekGrid({ term, weekStart }: { term: AcademicTerm; weekStart: L
     </>
   );
 }
-
-// Leaves room for a marker on a cell in the first period.
-const TOP_PADDING = 4;
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: CELL_GAP, paddingRight: 8 },

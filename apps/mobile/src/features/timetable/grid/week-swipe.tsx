@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { WasSwipedContext } from '../../../ui/swipe-context';
 import { SPRING } from '../../../ui/tokens';
 
 const ACTIVATION_DISTANCE = 16;
@@ -16,16 +17,23 @@ type Props = { onSwipe: (weekCount: number) => void; children: ReactNode };
 
 export function WeekSwipe({ onSwipe, children }: Props) {
   const offset = useSharedValue(0);
+  const isSwipe = useSharedValue(false);
   const gesture = usePanGesture({
+    testID: 'week-swipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: () => {
+      'worklet';
+      isSwipe.set(false);
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
+      isSwipe.set(true);
       offset.set(translationX * DRAG_RESISTANCE);
     },
-    onDeactivate: ({ translationX }) => {
+    onDeactivate: ({ translationX, canceled }) => {
       'worklet';
-      if (Math.abs(translationX) > COMMIT_DISTANCE) {
+      if (!canceled && Math.abs(translationX) > COMMIT_DISTANCE) {
         const weekCount = -Math.sign(translationX);
         scheduleOnRN(onSwipe, weekCount);
         offset.set(weekCount * ENTRY_OFFSET);
@@ -40,7 +48,9 @@ export function WeekSwipe({ onSwipe, children }: Props) {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={[styles.content, style]}>{children}</Animated.View>
+      <Animated.View style={[styles.content, style]}>
+        <WasSwipedContext value={() => isSwipe.get()}>{children}</WasSwipedContext>
+      </Animated.View>
     </GestureDetector>
   );
 }
