@@ -1,3 +1,4 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -18,6 +19,8 @@ type ChipProps = {
   icon?: IconComponent;
   isOnCard?: boolean;
   isFloating?: boolean;
+  /** Shows a check mark while selected. The width stays the same, so a line never wraps anew. */
+  hasCheckMark?: boolean;
   accessibilityLabel?: string;
 };
 
@@ -30,6 +33,7 @@ export function Chip({
   icon,
   isOnCard = false,
   isFloating = false,
+  hasCheckMark = false,
   accessibilityLabel,
 }: ChipProps) {
   const styles = useStyles();
@@ -48,10 +52,14 @@ export function Chip({
         styles.chip,
         isOnCard && styles.onCard,
         isSelected && styles.selected,
+        hasCheckMark && (isSelected ? styles.checked : styles.unchecked),
         isFloating && styles.floating,
         isDisabled && styles.disabled,
       ]}
     >
+      {hasCheckMark && isSelected && (
+        <Icon icon={CheckIcon} size={13} color={color} strokeWidth={3} />
+      )}
       {icon && <Icon icon={icon} size={15} color={color} strokeWidth={2.4} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -98,6 +106,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   onCard: { backgroundColor: colors.surfaceMuted },
   selected: { backgroundColor: colors.accent },
+  checked: { gap: 2, paddingLeft: 7, paddingRight: 10 },
+  unchecked: { paddingHorizontal: 16 },
   floating: { boxShadow: FLOATING_SHADOW },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },

@@ -4,7 +4,6 @@ import {
   REMINDER_OFFSETS,
   type ReminderOffset,
 } from '@campus/domain/reminders/reminder-offset';
-import CheckIcon from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from './card';
@@ -47,7 +46,7 @@ export function ReminderOffsetPicker({ title, value, onChange }: ReminderOffsetP
               <Chip
                 key={offset}
                 label={t(`common.reminderOffset.${offset}`)}
-                icon={isSelected ? CheckIcon : undefined}
+                hasCheckMark
                 isSelected={isSelected}
                 isDisabled={isAtLimit && !isSelected}
                 isOnCard

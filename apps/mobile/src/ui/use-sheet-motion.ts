@@ -4,6 +4,7 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSpring,
   withTiming,
   type AnimatedStyle,
@@ -50,8 +51,10 @@ export function useSheetMotion({ isOpen, onClose, onHidden }: SheetMotionOptions
     },
     onDeactivate: ({ translationY, velocityY }) => {
       'worklet';
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      else dragOffset.set(withSpring(0, SPRING));
+      const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isDismissal) scheduleOnRN(onClose);
+      // `onClose` may leave the sheet open, so the panel returns after the exit would have ended.
+      dragOffset.set(withDelay(isDismissal ? EXIT_TIMING.duration : 0, withSpring(0, SPRING)));
     },
   });
 
