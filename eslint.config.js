@@ -6,7 +6,7 @@ import typescriptEslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
 const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/index.tsx', 'dev/src/**/*.{ts,tsx}'];
 const HERMES_FILES = [
-  'apps/mobile/{index.tsx,phone-services.ts}',
+  'apps/mobile/{index.tsx,phone-services.ts,os-services*.ts}',
   '{apps/mobile,packages/domain}/src/**/*.{ts,tsx}',
 ];
 
@@ -42,6 +42,12 @@ const CURRENT_TIME_SYNTAX = [
   selector,
   message: 'Read the current time from the Clock service, or take `now` as a parameter.',
 }));
+
+const ROUTER_PUSH_PROPERTY = {
+  object: 'router',
+  property: 'push',
+  message: 'A double tap pushes the screen twice. Use router.navigate.',
+};
 
 const ICON_ROOT_IMPORT = {
   name: 'lucide-react-native',
@@ -87,7 +93,7 @@ export default defineConfig(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...HERMES_GLOBALS],
-      'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
+      'no-restricted-properties': ['error', ...HERMES_PROPERTIES, ROUTER_PUSH_PROPERTY],
       'no-restricted-syntax': ['error', ...HERMES_SYNTAX, ...CURRENT_TIME_SYNTAX],
     },
   },
