@@ -1,15 +1,11 @@
 import { fetch } from 'expo/fetch';
-import { Platform } from 'react-native';
 
+import { createWidget, DateTimePicker } from './os-services';
 import { createApiClient } from './src/data/api/api-client';
 import { createHttpBusSource } from './src/data/bus/http-bus-source';
 import { createHttpSharedDataSource } from './src/data/content/http-shared-data-source';
 import { createManabaClient } from './src/data/lms/manaba/manaba-client';
 import { systemClock } from './src/platform/clock/system-clock';
-import {
-  AndroidDateTimePicker,
-  IosDateTimePicker,
-} from './src/platform/date-time-picker/phone-date-time-picker';
 import { createPhoneDevice } from './src/platform/device/phone-device';
 import { phoneFiles } from './src/platform/files/phone-files';
 import { createPhoneLocation } from './src/platform/location/phone-location';
@@ -20,12 +16,9 @@ import { createPhoneNotifications } from './src/platform/notifications/phone-not
 import { phonePhotos } from './src/platform/photos/phone-photos';
 import { phoneSecureStorage } from './src/platform/secure-storage/phone-secure-storage';
 import { phoneSqlDriver } from './src/platform/sql/phone-sql-driver';
-import { createAndroidWidget } from './src/platform/widget/phone-android-widget';
-import { createIosWidget } from './src/platform/widget/phone-ios-widget';
 import type { Services } from './src/services';
 
 export function createPhoneServices(apiUrl: string): Services {
-  const isIos = Platform.OS === 'ios';
   const clock = systemClock;
   const logger = createPhoneLogger(clock);
   const apiClient = createApiClient(apiUrl);
@@ -41,7 +34,7 @@ export function createPhoneServices(apiUrl: string): Services {
     photos: phonePhotos,
     files: phoneFiles,
     location: createPhoneLocation(logger),
-    widget: isIos ? createIosWidget(clock) : createAndroidWidget(clock),
+    widget: createWidget(clock),
     sharedData: createHttpSharedDataSource(apiClient),
     bus: createHttpBusSource(apiClient),
     lms: createManabaClient({
@@ -51,6 +44,6 @@ export function createPhoneServices(apiUrl: string): Services {
       getNow: clock.getNow,
     }),
     MapView: createPhoneMapView(apiUrl),
-    DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
+    DateTimePicker,
   };
 }

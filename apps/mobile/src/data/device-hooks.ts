@@ -3,19 +3,24 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from './app-context-hooks';
 
+/** Calls `select` with the start of each minute, and renders again only when its result changes. */
+export function useClockValue<Value extends string | number | boolean | undefined>(
+  select: (now: Instant) => Value,
+): Value {
+  const { clock } = useServices();
+  return useSyncExternalStore(clock.subscribeToMinutes, () =>
+    select(Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS),
+  );
+}
+
 /** Returns the start of the current minute, and renders again each minute. */
 export function useNow(): Instant {
-  const { clock } = useServices();
-  return useSyncExternalStore(
-    clock.subscribeToMinutes,
-    () => Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS,
-  );
+  return useClockValue((now) => now);
 }
 
 /** Returns the date in Japan, and renders again only when it changes. */
 export function useToday(): LocalDate {
-  const { clock } = useServices();
-  return useSyncExternalStore(clock.subscribeToMinutes, () => toLocalDate(clock.getNow()));
+  return useClockValue(toLocalDate);
 }
 
 export function useIsOnline(): boolean {

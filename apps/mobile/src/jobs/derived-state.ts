@@ -1,7 +1,12 @@
+import type { LeaveReminderSources } from '@campus/domain/reminders/leave-reminders';
+import type { Settings } from '@campus/domain/settings';
+
 import type { AppContext } from '../data/app-context';
 import { createBusScheduleLoader } from '../data/bus/bus-schedule';
 import { readLeaveReminderSources } from '../data/commute/commute-trips';
+import { getErrorMessage } from '../platform/logger/logger';
 import { readDerivedSources } from './derived-sources';
+import { labelWithdrawnExams } from './exams/label-withdrawn-exams';
 import { updateAddedExams } from './exams/update-added-exams';
 import { updateQuests } from './quests/update-quests';
 import { createReminderUpdater } from './reminders/reminder-updater';
@@ -14,12 +19,23 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
   const updateWidget = createWidgetUpdater(context.services.widget);
   const loadBusSchedule = createBusScheduleLoader(context);
 
+  /** Only the leave reminder needs `cache.db`, so a failed read must not stop the others. */
+  async function readCommute(settings: Settings): Promise<LeaveReminderSources | null> {
+    try {
+      return await readLeaveReminderSources(context, settings, loadBusSchedule);
+    } catch (error) {
+      context.services.logger.logError(`Reading the commute failed: ${getErrorMessage(error)}`);
+      return null;
+    }
+  }
+
   async function applyDerivedState(): Promise<void> {
     // A moved exam changes its event, from which the reminders and the widget are computed.
     await runLogged(context, 'exams', () => updateAddedExams(context));
-    const sources = await readDerivedSources(context);
+    const storedSources = await readDerivedSources(context);
+    const sources = await labelWithdrawnExams(context.personalDatabase, storedSources);
     await runLogged(context, 'reminders', async () => {
-      const commute = await readLeaveReminderSources(context, sources.settings, loadBusSchedule);
+      const commute = await readCommute(sources.settings);
       await reminderUpdater.updateReminders({ ...sources, commute });
     });
     await runLogged(context, 'widget', () => updateWidget(sources));

@@ -1,5 +1,5 @@
-import { getTimeLeft } from '@campus/domain/assignments/deadline';
-import { toLocalDate, type Instant } from '@campus/domain/time';
+import type { TimeLeft } from '@campus/domain/assignments/deadline';
+import { toLocalDate, type Instant, type LocalDate } from '@campus/domain/time';
 
 import type { Formatters } from '../i18n/formatters';
 import type { ColorName } from '../ui/theme';
@@ -7,16 +7,15 @@ import type { ColorName } from '../ui/theme';
 export type DeadlineText = { timeLeft: string; dueTime: string; color: ColorName };
 
 export function describeDeadline(
-  dueAt: Instant,
-  now: Instant,
+  { dueAt, timeLeft, today }: { dueAt: Instant; timeLeft: TimeLeft; today: LocalDate },
   { t, formatTime, formatShortDate, formatMonthDay }: Formatters,
 ): DeadlineText {
-  const { isOverdue, unit, count } = getTimeLeft(dueAt, now);
+  const { isOverdue, unit, count } = timeLeft;
   const dueDate = toLocalDate(dueAt);
   const time = formatTime(dueAt);
   // Each language uses the date form that fits beside a title.
   const dates = { monthDay: formatMonthDay(dueDate), shortDate: formatShortDate(dueDate) };
-  const dueTime = dueDate === toLocalDate(now) ? time : t('assignments.dueAt', { ...dates, time });
+  const dueTime = dueDate === today ? time : t('assignments.dueAt', { ...dates, time });
 
   if (isOverdue) {
     return { timeLeft: t(`assignments.timeOverdue.${unit}`, { count }), dueTime, color: 'danger' };

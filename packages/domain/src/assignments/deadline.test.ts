@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { buildAssignment } from '../../test/builders.ts';
 import { toInstant } from '../time.ts';
-import { getTimeLeft, groupOpenAssignments, listCompletedAssignments } from './deadline.ts';
+import {
+  getLastRegroupTime,
+  getTimeLeft,
+  groupOpenAssignments,
+  listCompletedAssignments,
+} from './deadline.ts';
 
 const TUESDAY_MORNING = toInstant('2027-01-26', '09:52');
 
@@ -67,5 +72,29 @@ describe('listCompletedAssignments', () => {
     ];
 
     expect(listCompletedAssignments(assignments).map(({ id }) => id)).toEqual(['later', 'earlier']);
+  });
+});
+
+describe('getLastRegroupTime', () => {
+  const now = toInstant('2027-01-26', '09:52');
+
+  it.each([
+    [
+      'midnight when no deadline has passed today',
+      '2027-01-25',
+      '23:55',
+      '2027-01-26T00:00:00.000',
+    ],
+    ['midnight at the moment of a deadline', '2027-01-26', '09:52', '2027-01-26T00:00:00.000'],
+    [
+      'the first millisecond after a passed deadline',
+      '2027-01-26',
+      '09:00',
+      '2027-01-26T09:00:00.001',
+    ],
+  ])('returns %s', (_description, dueDate, dueTime, expectedTime) => {
+    const assignments = [buildAssignment({ dueAt: toInstant(dueDate, dueTime) })];
+
+    expect(getLastRegroupTime(assignments, now)).toBe(Date.parse(`${expectedTime}+09:00`));
   });
 });

@@ -45,6 +45,15 @@ export function groupOpenAssignments(
   })).filter((group) => group.assignments.length > 0);
 }
 
+/** Returns the last midnight or passed deadline. The groups at that time equal those at `now`. */
+export function getLastRegroupTime(assignments: readonly Assignment[], now: Instant): Instant {
+  return assignments.reduce(
+    // An assignment becomes overdue 1 ms after `dueAt`.
+    (latest, { dueAt }) => (dueAt !== null && dueAt < now ? Math.max(latest, dueAt + 1) : latest),
+    toInstant(toLocalDate(now)),
+  );
+}
+
 /** Rounds minutes and hours down. From 24 hours, it counts calendar days. */
 export function getTimeLeft(dueAt: Instant, now: Instant): TimeLeft {
   const isOverdue = now > dueAt;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildIndex, buildPredictions, type TripDefinition } from '../../test/bus-builders.ts';
 import { toInstant } from '../time.ts';
-import { applyTripPredictions, listRides } from './rides.ts';
+import { applyTripPredictions, listBoardings, listRides } from './rides.ts';
 import { findTripDetail } from './trip-detail.ts';
 
 const serviceDate = '2027-01-12';
@@ -10,13 +10,38 @@ const NOW = toInstant(serviceDate, '09:00');
 const LINE = { id: 'line', startTime: '09:00' };
 const LOOP = { id: 'loop', startTime: '09:00', stopIds: [...'ABCBA'] };
 
+const WHOLE_DAY = {
+  serviceDate,
+  earliestTime: toInstant(serviceDate),
+  latestTime: toInstant(serviceDate, '23:59'),
+};
+
 function listSequences(trip: TripDefinition, originId: string, destinationId: string) {
-  const query = { originStopIds: [originId], destinationStopIds: [destinationId], serviceDate };
-  return listRides(buildIndex([trip]), query).map(({ boarding, alighting }) => [
+  const boardings = listBoardings(buildIndex([trip]), { ...WHOLE_DAY, stopIds: [originId] });
+  return listRides(boardings, [destinationId]).map(({ boarding, alighting }) => [
     boarding.stopSequence,
     alighting.stopSequence,
   ]);
 }
+
+describe('listBoardings', () => {
+  it('includes both bounds of the window and nothing outside it', () => {
+    const trips = ['08:59', '09:00', '10:00', '10:01'].map((time) => ({
+      id: time,
+      startTime: time,
+    }));
+    const window = { earliestTime: NOW, latestTime: toInstant(serviceDate, '10:00') };
+
+    const boardings = listBoardings(buildIndex(trips), {
+      ...window,
+      serviceDate,
+      stopIds: ['f:A'],
+    });
+
+    const departures = boardings.flatMap((patternBoardings) => patternBoardings.departures);
+    expect(departures.map(({ instance }) => instance.trip.id)).toEqual(['f:09:00', 'f:10:00']);
+  });
+});
 
 describe('listRides', () => {
   it('alights at the terminus', () => {
@@ -48,8 +73,8 @@ describe('applyTripPredictions', () => {
   const trip = findTripDetail(index, { tripId: 'f:line', serviceDate, predictions, now: NOW });
 
   function listPredictedRides(now: number) {
-    const query = { originStopIds: ['f:B'], destinationStopIds: ['f:D'], serviceDate };
-    return listRides(index, query).map((ride) =>
+    const boardings = listBoardings(index, { ...WHOLE_DAY, stopIds: ['f:B'] });
+    return listRides(boardings, ['f:D']).map((ride) =>
       applyTripPredictions(ride, trip ? [trip] : [], now),
     );
   }

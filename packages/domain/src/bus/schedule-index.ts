@@ -1,3 +1,4 @@
+import type { LocalDate } from '../time.ts';
 import type {
   BusFeed,
   BusPattern,
@@ -9,7 +10,11 @@ import type {
   BusTrip,
 } from './schedule.ts';
 
-export type IndexedTrip = BusTrip & { pattern: IndexedPattern; service: BusService };
+export type IndexedService = Pick<BusService, 'id' | 'weeklyRule'> & {
+  addedDates: ReadonlySet<LocalDate>;
+  removedDates: ReadonlySet<LocalDate>;
+};
+export type IndexedTrip = BusTrip & { pattern: IndexedPattern; service: IndexedService };
 export type IndexedPattern = BusPattern & { feed: BusFeed; route: BusRoute; trips: IndexedTrip[] };
 export type PatternStop = { pattern: IndexedPattern; stopTime: BusStopTime; stopIndex: number };
 
@@ -44,7 +49,13 @@ export function getReferencedItem<Item>(itemsById: Map<string, Item>, id: string
 export function createScheduleIndex(schedule: BusSchedule): ScheduleIndex {
   const feedsById = indexById(schedule.feeds);
   const routesById = indexById(schedule.routes);
-  const servicesById = indexById(schedule.services);
+  const servicesById = indexById(
+    schedule.services.map((service): IndexedService => ({
+      ...service,
+      addedDates: new Set(service.addedDates),
+      removedDates: new Set(service.removedDates),
+    })),
+  );
 
   const patterns = schedule.patterns.map((pattern): IndexedPattern => {
     const route = getReferencedItem(routesById, pattern.routeId);

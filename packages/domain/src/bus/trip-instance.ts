@@ -8,8 +8,8 @@ import {
   type Instant,
   type LocalDate,
 } from '../time.ts';
-import type { IndexedPattern, IndexedTrip } from './schedule-index.ts';
-import type { BusService, BusStopTime } from './schedule.ts';
+import type { IndexedPattern, IndexedService, IndexedTrip } from './schedule-index.ts';
+import type { BusStopTime } from './schedule.ts';
 
 /** One run of a trip on one service date. */
 export type TripInstance = { trip: IndexedTrip; serviceDate: LocalDate; startTime: Instant };
@@ -25,9 +25,9 @@ export function getTripKey({ tripId, serviceDate }: TripReference): string {
   return `${serviceDate} ${tripId}`;
 }
 
-function isServiceActive(service: BusService, date: LocalDate): boolean {
-  if (service.addedDates.includes(date)) return true;
-  if (service.weeklyRule === null || service.removedDates.includes(date)) return false;
+function isServiceActive(service: IndexedService, date: LocalDate): boolean {
+  if (service.addedDates.has(date)) return true;
+  if (service.weeklyRule === null || service.removedDates.has(date)) return false;
   const { weeklyRule } = service;
   return isDateInRange(date, weeklyRule) && weeklyRule.weekdays.includes(getWeekday(date));
 }

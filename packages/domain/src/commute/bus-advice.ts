@@ -3,12 +3,10 @@ import { applyTripPredictions } from '../bus/rides.ts';
 import { getPredictedTime, isServed } from '../bus/stop-visit.ts';
 import { getTripKey, type TripReference } from '../bus/trip-instance.ts';
 import { MINUTE_MS, type Instant } from '../time.ts';
-import type { Commute } from './commute.ts';
+import { MAX_LEAD_MS, type Commute } from './commute.ts';
 
 // From the building's entrance to a seat.
 const INDOOR_MINUTES = 2;
-// A bus that leaves earlier than this before the class is not a way to get there.
-const MAX_LEAD_MS = 120 * MINUTE_MS;
 const MONITORED_TRIP_COUNT = 4;
 
 export type BusAdvice =
@@ -33,13 +31,16 @@ function getClassroomArrivalTime({ ride, walkMinutes }: Commute): Instant {
 function listPunctualCommutes(commutes: readonly Commute[], startsAt: Instant): Commute[] {
   return commutes
     .filter(({ ride }) => isServed(ride.boarding) && isServed(ride.alighting))
-    .filter((commute) => getClassroomArrivalTime(commute) <= startsAt)
-    .filter((commute) => getDepartureTime(commute) >= startsAt - MAX_LEAD_MS)
-    .sort(
-      (left, right) =>
-        getDepartureTime(right) - getDepartureTime(left) ||
-        getClassroomArrivalTime(left) - getClassroomArrivalTime(right),
-    );
+    .map((commute) => ({
+      commute,
+      departsAt: getDepartureTime(commute),
+      arrivesAt: getClassroomArrivalTime(commute),
+    }))
+    .filter(
+      ({ departsAt, arrivesAt }) => departsAt >= startsAt - MAX_LEAD_MS && arrivesAt <= startsAt,
+    )
+    .sort((left, right) => right.departsAt - left.departsAt || left.arrivesAt - right.arrivesAt)
+    .map(({ commute }) => commute);
 }
 
 /** Lists the trips whose predictions can change the advice at `now`. */
@@ -66,11 +67,16 @@ export function getBusAdvice(
   const [scheduled] = listPunctualCommutes(commutes, startsAt);
   if (!scheduled || getDepartureTime(scheduled) < now) return null;
 
-  const predictedCommutes = commutes.map((commute) => ({
+  const hasPredictions = trips.some(
+    ({ serviceDate }) => serviceDate === scheduled.ride.serviceDate,
+  );
+  const predictCommute = (commute: Commute): Commute => ({
     ...commute,
     ride: applyTripPredictions(commute.ride, trips, now),
-  }));
-  const [commute] = listPunctualCommutes(predictedCommutes, startsAt);
+  });
+  const [commute] = hasPredictions
+    ? listPunctualCommutes(commutes.map(predictCommute), startsAt)
+    : [scheduled];
   if (!commute || getDepartureTime(commute) < now) return { kind: 'disrupted' };
   const isAdjusted = commute.ride.tripId !== scheduled.ride.tripId;
   return { kind: 'take', commute, departsAt: getDepartureTime(commute), isAdjusted };

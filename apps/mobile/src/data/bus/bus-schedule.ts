@@ -23,6 +23,19 @@ export async function loadBusSchedule(context: AppContext): Promise<LoadedBusSch
   return { index, stopGroups: createStopGroups(index) };
 }
 
+/** Returns a function that loads the schedule, and reuses it until a download replaces it. */
+export function createBusScheduleLoader(context: AppContext): () => Promise<LoadedBusSchedule> {
+  let schedule: Promise<LoadedBusSchedule> | null = null;
+  context.changes.subscribe(([, resource]) => {
+    if (resource === RESOURCE) schedule = null;
+  });
+  return () =>
+    (schedule ??= loadBusSchedule(context).catch((error: unknown) => {
+      schedule = null;
+      throw error;
+    }));
+}
+
 /** Rejects, and keeps the previous schedule, when `schedule` has an undefined reference. */
 export async function saveBusSchedule(context: AppContext, schedule: BusSchedule): Promise<void> {
   if (JSON.stringify(schedule) === JSON.stringify(await readSchedule(context))) return;

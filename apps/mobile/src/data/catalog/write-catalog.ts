@@ -41,6 +41,24 @@ async function deleteSnapshot(database: Kysely<CacheSchema>, snapshotId: number)
   }
 }
 
+/** A corrupt `cache.db` can be rebuilt between two batches, which discards the earlier ones. */
+async function assertCourseCount(
+  transaction: Kysely<CacheSchema>,
+  snapshotId: number,
+  expectedCount: number,
+): Promise<void> {
+  const { courseCount } = await transaction
+    .selectFrom('courses')
+    .select(({ fn }) => fn.countAll<number>().as('courseCount'))
+    .where('snapshot_id', '=', snapshotId)
+    .executeTakeFirstOrThrow();
+  if (courseCount !== expectedCount) {
+    throw new Error(
+      `Catalog snapshot ${snapshotId}: expected ${expectedCount} courses, found ${courseCount}.`,
+    );
+  }
+}
+
 async function activateSnapshot(
   transaction: Kysely<CacheSchema>,
   snapshotId: number,
@@ -76,9 +94,10 @@ async function replaceCatalog(context: AppContext, update: CatalogUpdate): Promi
       .execute((transaction) => insertCourseRows(transaction, nextId, courses));
     update.onProgress((startIndex + courses.length) / items.length);
   });
-  await writeCachedData(context, 'catalog', (transaction) =>
-    activateSnapshot(transaction, nextId, update, context.services.clock.getNow()),
-  );
+  await writeCachedData(context, 'catalog', async (transaction) => {
+    await assertCourseCount(transaction, nextId, items.length);
+    await activateSnapshot(transaction, nextId, update, context.services.clock.getNow());
+  });
   await deleteSnapshot(cacheDatabase, previousId);
 }
 

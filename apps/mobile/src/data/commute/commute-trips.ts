@@ -5,7 +5,7 @@ import type { Settings } from '@campus/domain/settings';
 
 import { writeCachedData, type AppContext } from '../app-context';
 import { downloadTrip, type Download } from '../bus/bus-downloads';
-import { loadBusSchedule } from '../bus/bus-schedule';
+import type { LoadedBusSchedule } from '../bus/bus-schedule';
 import { readBuildings } from '../content/content-repository';
 import { readDocument, writeDocument } from '../content/document-repository';
 
@@ -39,10 +39,11 @@ export async function readCommuteTrips(context: AppContext): Promise<BusTripResp
 export async function readLeaveReminderSources(
   context: AppContext,
   { homeStopName, isLeaveReminderEnabled }: Settings,
+  loadSchedule: () => Promise<LoadedBusSchedule>,
 ): Promise<LeaveReminderSources | null> {
   if (homeStopName === null || !isLeaveReminderEnabled) return null;
   const [schedule, buildings, trips] = await Promise.all([
-    loadBusSchedule(context),
+    loadSchedule(),
     readBuildings(context.cacheDatabase),
     readCommuteTrips(context),
   ]);

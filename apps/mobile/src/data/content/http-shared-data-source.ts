@@ -14,7 +14,7 @@ import type { ContentResult, SharedDataSource } from './shared-data-source';
 const CATALOG_TIMEOUT_MS = 120_000;
 const MAX_CATALOG_BYTES = 100_000_000;
 // Checking a whole catalog in one task would block the interface.
-const CHECK_BATCH_SIZE = 1000;
+const CHECK_BATCH_SIZE = 500;
 
 export function createHttpSharedDataSource(apiClient: ApiClient): SharedDataSource {
   async function fetchContent<Item>(

@@ -1,7 +1,7 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
 import { isAssignmentOpen } from '@campus/domain/assignments/deadline';
 import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import CheckIcon from 'lucide-react-native/icons/check';
 import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
@@ -49,7 +49,7 @@ export function AssignmentEditor({
   const isSynced = assignment.source === 'lms';
   const form = useForm<AssignmentFormValues>({
     defaultValues: toAssignmentFormValues(assignment, useToday()),
-    resolver: yupResolver(createAssignmentSchema(t, assignment.source)),
+    resolver: standardSchemaResolver(createAssignmentSchema(t, assignment.source)),
   });
   const { control } = form;
   const [courseId, courseTitle, hasDeadline] = useWatch({

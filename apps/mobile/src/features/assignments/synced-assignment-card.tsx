@@ -1,4 +1,6 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
+import { getTimeLeft } from '@campus/domain/assignments/deadline';
+import { toLocalDate } from '@campus/domain/time';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +23,12 @@ export function SyncedAssignmentCard({ assignment, tint }: { assignment: Assignm
   const now = useNow();
   const { title, dueAt, externalId, completedAt, completionReason } = assignment;
   const deadline =
-    dueAt !== null && completedAt === null ? describeDeadline(dueAt, now, formatters) : null;
+    dueAt !== null && completedAt === null
+      ? describeDeadline(
+          { dueAt, timeLeft: getTimeLeft(dueAt, now), today: toLocalDate(now) },
+          formatters,
+        )
+      : null;
 
   return (
     <Card style={styles.card}>

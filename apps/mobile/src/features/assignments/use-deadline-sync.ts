@@ -1,7 +1,7 @@
 import type { LmsLink } from '@campus/domain/lms/lms-link';
 import { MINUTE_MS, type Instant } from '@campus/domain/time';
 
-import { useNow } from '../../data/device-hooks';
+import { useClockValue } from '../../data/device-hooks';
 import { useLmsLinkQuery } from '../../data/lms/lms-link-queries';
 import type { Formatters } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/i18n-provider';
@@ -35,8 +35,10 @@ function describeLastSync(
 
 export function useDeadlineSync(): DeadlineSync {
   const formatters = useFormatters();
-  const now = useNow();
   const link = useLmsLinkQuery().data;
+  const lastSyncText = useClockValue((now) =>
+    link ? describeLastSync(link.lastSyncAt, now, formatters) : undefined,
+  );
   const isSyncing = useIsLmsSyncing();
   const { mutate, mutateAsync } = useSyncLmsMutation();
   const startSync = () => mutate();
@@ -46,9 +48,7 @@ export function useDeadlineSync(): DeadlineSync {
     link,
     isSyncing,
     startSync,
-    statusText: isSyncing
-      ? formatters.t('assignments.sync.syncing')
-      : describeLastSync(link.lastSyncAt, now, formatters),
+    statusText: isSyncing ? formatters.t('assignments.sync.syncing') : lastSyncText,
     // The query client reports a failure.
     refresh: () => Promise.allSettled([mutateAsync()]),
   };

@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 
 import { I18nProvider } from '../../i18n/i18n-provider';
 import type { DateTimePickerProps } from './date-time-picker';
-import { AndroidDateTimePicker, IosDateTimePicker } from './phone-date-time-picker';
+import { AndroidDateTimePicker } from './phone-android-picker';
+import { IosDateTimePicker } from './phone-ios-picker';
 
 jest.mock('@expo/ui/swift-ui', () => ({ Host: 'Host', DatePicker: 'NativePicker' }));
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'NativePicker' }));
