@@ -7,12 +7,22 @@ import { getAppContext } from '../src/data/app-context';
 import { runOpenJobs } from '../src/jobs/open-jobs';
 import { installNativeModules } from './fakes/native-modules';
 import './real-timers';
+import { routeContext } from './route-context';
 import { seedContext } from './seed';
 
-// Only Metro provides `require.context`.
-jest.mock('../src/root/route-context', () => jest.requireActual('./route-context'));
 // The map's JavaScript is covered by its own test, and needs a dozen native modules to load.
 jest.mock('@maplibre/maplibre-react-native', () => ({}));
+
+/** Only Metro provides `require.context`, so each module's `require` inherits it while loading. */
+function loadEntry(): void {
+  const requirePrototype = Object.getPrototypeOf(require);
+  requirePrototype.context = () => routeContext;
+  try {
+    jest.requireActual('../index');
+  } finally {
+    delete requirePrototype.context;
+  }
+}
 
 const nativeCalls = installNativeModules();
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -22,7 +32,7 @@ const createPhoneServices = jest.spyOn(
   'createPhoneServices',
 );
 process.env.EXPO_PUBLIC_API_URL = 'https://api.example/';
-jest.requireActual('../index');
+loadEntry();
 const services = createPhoneServices.mock.results[0]?.value;
 const logError = jest.spyOn(services.logger, 'logError');
 

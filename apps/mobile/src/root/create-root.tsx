@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 
 import type { Services } from '../services';
 import { App } from './app';
-import { routeContext } from './route-context';
+
+const routeContext = require.context('../app', true, /\.tsx$/);
 
 /** Does no work until the component mounts, because headless launches also call it. */
 export function createRoot(services: Services): ComponentType {
