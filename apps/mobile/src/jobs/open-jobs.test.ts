@@ -34,6 +34,7 @@ it('schedules reminders while cache.db fails to open', async () => {
     databaseName === 'cache.db' ? new Error('database or disk is full') : null,
   );
   const context = await seedContext(services, {
+    settings: { homeStopName: 'つくばセンター', isLeaveReminderEnabled: true },
     assignments: [buildAssignment({ reminderOffsets: [60] })],
   });
 
