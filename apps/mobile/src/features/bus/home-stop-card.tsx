@@ -1,7 +1,7 @@
 import { listNamedStops, type StopGroupsByName } from '@campus/domain/bus/stop-groups';
 import { router } from 'expo-router';
 import HouseIcon from 'lucide-react-native/icons/house';
-import XIcon from 'lucide-react-native/icons/x';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
 
 import { useAppMutation } from '../../data/app-context-hooks';
 import { updateSettings } from '../../data/settings/settings';
@@ -33,7 +33,7 @@ export function HomeStopCard({ stopGroups, isPickingHome }: HomeStopCardProps) {
           trailing={
             homeStop && (
               <IconButton
-                icon={XIcon}
+                icon={Trash2Icon}
                 variant="secondary"
                 label={t('bus.picker.clearHome')}
                 onPress={() => saveSettings({ homeStopName: null })}

@@ -91,7 +91,7 @@ export const busText = defineText({
     scheduleOnly: 'このバス停では遅れの情報は配信されていません。',
     serviceEnded: '今日のバスは終わりました',
     serviceEndedMessage: '次の始発から表示しています。',
-    expired: '時刻表の期限が切れています',
+    expired: '時刻表が期限切れです',
     expiredMessage: '{{operator}}・{{date}}まで\nバス停の掲示を確認してください。',
     noDepartures: '予定されている便はありません',
     noDeparturesHint: '近くのバス停も確認してみてください。',

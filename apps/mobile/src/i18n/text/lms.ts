@@ -120,7 +120,7 @@ export const lmsText = defineText({
       storageTitle: 'パスワードの保存はこの端末だけ',
       storageBody: '安全な領域に暗号化して保存します。',
       transferTitle: '送信先は大学だけ',
-      transferBody: 'サーバーや開発者には届きません。',
+      transferBody: 'アプリの運営者には届きません。',
     },
     problem: {
       auth_failed: {
