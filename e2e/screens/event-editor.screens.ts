@@ -34,7 +34,7 @@ export const states: ScreenStates = {
   },
   'photo-permission-denied': { ...newEvent, photoPermission: 'denied' },
   'slot-picker': { ...newEvent, steps: ({ tap }) => tap('曜日・時限', 'Slot') },
-  'hue-picker': { ...newEvent, steps: ({ tap }) => tap('色', 'Colour') },
+  'hue-picker': { ...newEvent, steps: ({ tap }) => tap('色', 'Color') },
   'discard-prompt': {
     ...newEvent,
     steps: async ({ fill, tap }) => {

@@ -1,5 +1,6 @@
 import type { Assignment } from '../assignments/assignment.ts';
 import { getAcademicDay, type AcademicDay } from '../calendar/academic-day.ts';
+import type { Term } from '../calendar/term.ts';
 import { DAY_MS, listDates, toInstant, type DateRange, type Instant } from '../time.ts';
 import { listOccurrences, type Occurrence, type Timetable } from './occurrences.ts';
 import {
@@ -19,6 +20,8 @@ export type DeadlineEntry = { kind: 'deadline'; time: Instant; assignment: Assig
 
 export type AgendaDay = {
   academicDay: AcademicDay;
+  /** The terms whose course registration closes on this day. */
+  closingTerms: Term[];
   /** Sorted by time. */
   entries: (OccurrenceEntry | DeadlineEntry)[];
 };
@@ -61,6 +64,10 @@ export function listAgendaDays(
       ...createEntries(dayOccurrences, conditions),
       ...deadlines.filter(({ time }) => dayStart <= time && time < dayStart + DAY_MS),
     ].sort((left, right) => left.time - right.time);
-    return { academicDay: getAcademicDay(timetable.calendars, date), entries };
+    const academicDay = getAcademicDay(timetable.calendars, date);
+    const closingTerms = academicDay.calendar.registrationDeadlines
+      .filter((deadline) => deadline.date === date)
+      .map(({ term }) => term);
+    return { academicDay, closingTerms, entries };
   });
 }

@@ -21,6 +21,7 @@ export function NotificationsSection() {
   const { device, notifications } = useServices();
   const { isCalendarNoticeEnabled } = useSettings();
   const permission = useNotificationPermission();
+  const isDenied = permission?.status === 'denied';
   const { mutate: saveSettings } = useAppMutation(updateSettings);
   const { mutate: requestPermission } = useAppMutation(requestNotificationPermission);
 
@@ -28,7 +29,7 @@ export function NotificationsSection() {
     <Section title={t('settings.notifications.title')}>
       <ListGroup>
         <ListRow
-          icon={permission?.status === 'denied' ? BellOffIcon : BellIcon}
+          icon={isDenied ? BellOffIcon : BellIcon}
           title={t('settings.notifications.permission')}
           value={permission && t(`settings.notifications.${permission.status}`)}
           onPress={() =>
@@ -48,8 +49,13 @@ export function NotificationsSection() {
         <SwitchRow
           icon={CalendarSyncIcon}
           title={t('settings.notifications.calendarNotices')}
-          subtitle={t('settings.notifications.calendarNoticesHint')}
-          value={isCalendarNoticeEnabled}
+          subtitle={t(
+            isDenied
+              ? 'settings.notifications.calendarNoticesNeedPermission'
+              : 'settings.notifications.calendarNoticesHint',
+          )}
+          isDisabled={isDenied}
+          value={isCalendarNoticeEnabled && permission?.status === 'granted'}
           onChange={(isEnabled) => {
             saveSettings({ isCalendarNoticeEnabled: isEnabled });
             if (isEnabled) requestPermission();

@@ -1,5 +1,5 @@
 import { buildRegistration } from '@campus/domain/test/builders';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
@@ -62,6 +62,17 @@ describe('settings', () => {
     await act(() => services.device.setInForeground(true));
 
     expect(await screen.findByRole('button', { name: /Permission.*Allowed/ })).toBeVisible();
+  });
+
+  it('asks for the permission when calendar notices are switched on', async () => {
+    const services = createTestServices();
+    services.notifications.permission = 'undetermined';
+    await renderApp({ services, path: '/settings' });
+    const noticeSwitch = screen.getByRole('switch', { name: 'Calendar notices', checked: false });
+
+    await fireEvent(noticeSwitch, 'valueChange', true);
+
+    await waitFor(() => expect(services.notifications.promptCount).toBe(1));
   });
 
   it('returns to onboarding after clearing all data', async () => {

@@ -1,5 +1,6 @@
 import { getAgendaPath } from '@campus/domain/item-paths';
 import { router } from 'expo-router';
+import BusFrontIcon from 'lucide-react-native/icons/bus-front';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import DownloadIcon from 'lucide-react-native/icons/download';
@@ -28,6 +29,7 @@ export function TimetableMenu({ onShiftWeek }: { onShiftWeek: (weekCount: number
     { title: t('timetable.importCourses'), icon: DownloadIcon, path: '/import-courses' },
     { title: t('timetable.importRooms'), icon: DoorOpenIcon, path: '/import-rooms' },
     { title: t('timetable.createCourse'), icon: PencilLineIcon, path: '/course-editor' },
+    { title: t('timetable.chooseHomeStop'), icon: BusFrontIcon, path: '/home-stop' },
   ];
 
   function shiftWeek(weekCount: number): void {

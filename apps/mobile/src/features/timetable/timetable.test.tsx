@@ -228,6 +228,12 @@ describe('agenda', () => {
     expect(screen.getByRole('button', { name: /Band practice/ })).toBeVisible();
   });
 
+  it('lists the registration deadline', async () => {
+    await renderApp({ path: '/agenda?date=2027-01-15' });
+
+    expect(await screen.findByRole('link', { name: /Fall C registration closes/ })).toBeVisible();
+  });
+
   it('warns of a tight transfer', async () => {
     const course = buildCourse({
       code: 'X',

@@ -35,7 +35,7 @@ export const commonText = defineText({
     notificationsOffMessage: 'Reminders won’t arrive until you allow them.',
     minutesUnit: 'min',
     inJapanTime: '{{label}} (JST)',
-    color: 'Colour',
+    color: 'Color',
     reminders: 'Reminders',
     reminderLimit: 'You can choose up to {{maxCount}}.',
     reminderOffset: {

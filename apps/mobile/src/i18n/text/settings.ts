@@ -29,6 +29,7 @@ export const settingsText = defineText({
       exactAlarmsHint: 'Without it, Android can deliver reminders late.',
       calendarNotices: 'Calendar notices',
       calendarNoticesHint: 'The evening before a substitute day or a registration deadline',
+      calendarNoticesNeedPermission: 'Allow notifications to get these',
     },
     defaults: {
       title: 'Default reminders',
@@ -54,7 +55,7 @@ export const settingsText = defineText({
       importCourses: 'Import from TWINS',
       importRooms: 'Import rooms',
       backup: 'Backup and export',
-      privacy: 'Privacy and licences',
+      privacy: 'Privacy and licenses',
       clear: 'Clear all data',
       clearTitle: 'Clear all data?',
       clearMessage:
@@ -116,6 +117,7 @@ export const settingsText = defineText({
       exactAlarmsHint: '未許可だと通知が遅れることも',
       calendarNotices: '学年暦のお知らせ',
       calendarNoticesHint: '振替授業や履修期限の前夜',
+      calendarNoticesNeedPermission: '通知を許可すると届きます',
     },
     defaults: {
       title: 'リマインダーの初期設定',

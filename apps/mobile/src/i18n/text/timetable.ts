@@ -16,6 +16,7 @@ export const timetableText = defineText({
     createCourse: 'Create a course by hand',
     importCourses: 'Import from TWINS',
     importRooms: 'Import rooms',
+    chooseHomeStop: 'Choose your home bus stop',
     emptyTitle: 'No courses yet — tap + or an empty period.',
     noFixedSlot: 'No fixed slot',
     emptyCell: '{{weekday}}, {{periods}}, empty',
@@ -65,6 +66,8 @@ export const timetableText = defineText({
       exam: 'Exam',
       assignment: 'Assignment',
       due: 'Due',
+      registrationDeadline: '{{term}} registration closes',
+      openTwins: 'Check your courses on TWINS',
       showMore: 'Show two more weeks',
       tightTransfer: {
         walk: '{{travelMinutes}} min on foot, {{breakMinutes}} min break',
@@ -87,6 +90,7 @@ export const timetableText = defineText({
     createCourse: '授業を自分で作る',
     importCourses: 'TWINS から取り込む',
     importRooms: '教室を取り込む',
+    chooseHomeStop: '自宅のバス停を選ぶ',
     emptyTitle: 'まだ授業がありません。\n＋か空きコマをタップしましょう。',
     noFixedSlot: '集中・随時',
     emptyCell: '{{weekday}} {{periods}} 空きコマ',
@@ -135,6 +139,8 @@ export const timetableText = defineText({
       exam: '試験',
       assignment: '課題',
       due: '締め切り',
+      registrationDeadline: '{{term}}の履修登録期限',
+      openTwins: 'TWINS で登録内容を確認',
       showMore: 'さらに2週間分を表示',
       tightTransfer: {
         walk: '徒歩で約{{travelMinutes}}分・休み時間は{{breakMinutes}}分',

@@ -26,6 +26,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADII, SPACING } from '../../../ui/tokens';
 import { getDayLabel } from '../day-labels';
 import { AgendaRow } from './agenda-row';
+import { RegistrationDeadlineRow } from './registration-deadline-row';
 
 function OccurrenceRow({ occurrence, transfer }: OccurrenceEntry) {
   const styles = useStyles();
@@ -99,7 +100,7 @@ export function AgendaDaySection({ day, findRegistration }: Props) {
   const formatters = useFormatters();
   const { t, joinParts, formatDate, formatRelativeDate } = formatters;
   const today = useToday();
-  const { academicDay, entries } = day;
+  const { academicDay, closingTerms, entries } = day;
   const { date } = academicDay;
   const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
 
@@ -113,6 +114,9 @@ export function AgendaDaySection({ day, findRegistration }: Props) {
       color={academicDay.kind === 'substitute' ? 'warning' : date === today ? 'accent' : undefined}
     >
       <ListGroup>
+        {closingTerms.map((term) => (
+          <RegistrationDeadlineRow key={term} term={term} />
+        ))}
         {entries.map((entry) =>
           entry.kind === 'occurrence' ? (
             <OccurrenceRow key={entry.occurrence.key} {...entry} />
@@ -124,7 +128,7 @@ export function AgendaDaySection({ day, findRegistration }: Props) {
             />
           ),
         )}
-        {entries.length === 0 && (
+        {entries.length === 0 && closingTerms.length === 0 && (
           <ListRow title={t('timetable.agenda.emptyDay')} titleColor="textSecondary" />
         )}
       </ListGroup>

@@ -23,8 +23,8 @@ import { AgendaDaySection } from './agenda-day-section';
 
 const PAGE_DAY_COUNT = 14;
 
-function hasItems({ entries }: AgendaDay): boolean {
-  return entries.length > 0;
+function hasItems({ entries, closingTerms }: AgendaDay): boolean {
+  return entries.length > 0 || closingTerms.length > 0;
 }
 
 function isException({ academicDay }: AgendaDay): boolean {
