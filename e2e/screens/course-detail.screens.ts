@@ -2,6 +2,8 @@ import type { ScreenState, ScreenStates } from '../screenshots/screen-state.ts';
 
 type RegistrationSeed = NonNullable<ScreenState['registrations']>[number];
 
+const COURSE_QUERY = 'join "course_details"';
+
 function showCourse(seed: RegistrationSeed): ScreenState {
   return { route: `/course/2026:${seed.code}`, typicalWeek: true, registrations: [seed] };
 }
@@ -21,6 +23,7 @@ const informationTheory: RegistrationSeed = {
 const registered = showCourse(informationTheory);
 const noRoom = showCourse({ code: '0ADF101', hue: 'teal' });
 const longCourse = showCourse({ code: '1221011', hue: 'green' });
+const notRegistered: ScreenState = { route: '/course/2026:GB11956' };
 const conflicting: ScreenState = { route: '/course/2026:FG20204', typicalWeek: true };
 
 export const states: ScreenStates = {
@@ -30,7 +33,7 @@ export const states: ScreenStates = {
     ...registered,
     steps: ({ scrollToText }) => scrollToText('時間割から削除', 'Remove from timetable'),
   },
-  'not-registered': { route: '/course/2026:GB11956' },
+  'not-registered': notRegistered,
   'not-registered-overlap': conflicting,
   conflict: { ...conflicting, steps: ({ tap }) => tap('時間割に追加', 'Add to timetable') },
   'no-room': noRoom,
@@ -84,7 +87,13 @@ export const states: ScreenStates = {
     catalogStatus: 'manual',
     course: { title: '研究室ゼミ', titleEn: null },
   }),
-  'hue-picker': { ...registered, steps: ({ tap }) => tap('色を変える', 'Change colour') },
+  'hue-picker': { ...registered, steps: ({ tap }) => tap('色を変える', 'Change color') },
   'memo-editor': { ...registered, steps: ({ tap }) => tap('教科書は第2版', '教科書は第2版') },
+  loading: { ...notRegistered, statementFault: { pattern: COURSE_QUERY, fault: 'hang' } },
+  failed: {
+    ...notRegistered,
+    statementFault: { pattern: COURSE_QUERY, fault: 'fail' },
+    expectedError: /failed/,
+  },
   'unknown-course': { route: '/course/2026:XX00000' },
 };

@@ -21,6 +21,8 @@ export type ScreenContentProps = {
   /** Drawn behind everything, including the status bar. */
   backdrop?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** Receives the vertical offset of the scrolling content. */
+  onScroll?: (offsetY: number) => void;
 };
 
 type ScreenFrameProps = ScreenContentProps & { header: ReactNode; bottomInset: number };
@@ -34,6 +36,7 @@ export function ScreenFrame({
   footer,
   backdrop,
   onRefresh,
+  onScroll,
 }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,6 +53,8 @@ export function ScreenFrame({
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          scrollEventThrottle={16}
+          onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
           style={styles.body}
           contentContainerStyle={[
             styles.content,

@@ -40,3 +40,8 @@ export function listRegisteredYears(registrations: readonly Registration[]): num
   const years = new Set(registrations.map(({ course }) => course.academicYear));
   return [...years].sort((left, right) => left - right);
 }
+
+/** Has at least one decimal, as in the catalog: `2.0`, `0.25`. */
+export function formatCreditNumber(credits: number): string {
+  return Number.isInteger(credits) ? credits.toFixed(1) : String(credits);
+}

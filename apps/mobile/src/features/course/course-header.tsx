@@ -1,20 +1,13 @@
 import type { Course, CourseSchedule } from '@campus/domain/courses/course';
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Text } from '../../ui/text';
-import { createThemedStyles, getTintTextColor, useTheme, type Tint } from '../../ui/theme';
+import { createThemedStyles, getTintTextColor, type Tint } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 
 const LONG_TITLE_LENGTH = 22;
 const LONG_TITLE_FONT_SIZE = 22;
-
-export function CourseBackdrop({ tint }: { tint: Tint }) {
-  const { colors, tints } = useTheme();
-  const styles = useStyles();
-  return <LinearGradient colors={[tints[tint].fill, colors.background]} style={styles.backdrop} />;
-}
 
 type CourseHeaderProps = {
   course: Course;
@@ -74,7 +67,6 @@ export function CourseHeader({ course, schedules, tint, isManual = false }: Cour
 }
 
 const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
-  backdrop: { height: 300 },
   header: { gap: 2, paddingHorizontal: SPACING.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
   label: {
@@ -82,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.banner,
-    // The dark surface colour is too close to the backdrop.
+    // The dark surface color is too close to the backdrop.
     backgroundColor: colorScheme === 'dark' ? colors.surfaceMuted : colors.surface,
   },
 }));

@@ -71,7 +71,7 @@ describe('a registered course', () => {
 
   it('saves the selected hue', async () => {
     const { context, user } = await renderCourse();
-    await user.press(await findButton('Change colour'));
+    await user.press(await findButton('Change color'));
     await user.press(await screen.findByRole('radio', { name: 'Teal' }));
     await waitFor(async () =>
       expect(await listRegistrations(context.personalDatabase)).toMatchObject([{ hue: 'teal' }]),

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useTextDraft } from './use-text-draft';
 
@@ -32,7 +33,15 @@ export function RoomRow({ registration }: { registration: Registration }) {
       <ListRow
         icon={MapPinIcon}
         title={t('course.fields.room')}
-        value={room ?? t('course.room.add')}
+        value={room ?? undefined}
+        trailing={
+          room === null && (
+            <Text weight="bold" color="accent">
+              {t('course.room.add')}
+            </Text>
+          )
+        }
+        hasChevron
         onPress={draft.openDraft}
       />
       <Sheet

@@ -12,8 +12,8 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
-import { StackScreen } from '../../ui/stack-screen';
-import { CourseBackdrop, CourseHeader } from './course-header';
+import { CourseFrame } from './course-frame';
+import { CourseHeader } from './course-header';
 import { CourseLinks } from './course-links';
 import { InstructorRow } from './instructor-row';
 import { RemarksSection } from './remarks-section';
@@ -25,8 +25,9 @@ export function UnregisteredCourse({ course }: { course: Course }) {
   const conflicts = findConflicts(course, useRegistrations());
 
   return (
-    <StackScreen
-      backdrop={<CourseBackdrop tint="accent" />}
+    <CourseFrame
+      course={course}
+      tint="accent"
       footer={<Button icon={PlusIcon} label={t('course.add')} onPress={() => addCourse(course)} />}
     >
       <CourseHeader course={course} schedules={course.schedules} tint="accent" />
@@ -47,6 +48,6 @@ export function UnregisteredCourse({ course }: { course: Course }) {
         <InstructorRow instructor={course.instructor} />
       </ListGroup>
       <RemarksSection remarks={course.remarks} />
-    </StackScreen>
+    </CourseFrame>
   );
 }

@@ -1,4 +1,4 @@
-import type { CreditTotal } from '@campus/domain/courses/credit-totals';
+import { formatCreditNumber, type CreditTotal } from '@campus/domain/courses/credit-totals';
 import { getSchedules } from '@campus/domain/courses/registration';
 import { getCoursePath } from '@campus/domain/item-paths';
 import { router } from 'expo-router';
@@ -32,7 +32,9 @@ export function CreditCourseList({ title, total }: { title: string; total: Credi
                   color={course.credits === null ? 'textSecondary' : 'text'}
                   isTabular
                 >
-                  {course.credits ?? t('credits.unknown')}
+                  {course.credits === null
+                    ? t('credits.unknown')
+                    : formatCreditNumber(course.credits)}
                 </Text>
               }
               hasChevron

@@ -94,7 +94,7 @@ function TermBar({ term, total, height, isSelected, onPress }: TermBarProps) {
         align="center"
         maxScale={MAX_TEXT_SCALE}
       >
-        {t(`credits.axisLabels.${term}`)}
+        {t(`course.compactTerms.${term}`)}
       </Text>
     </Pressable>
   );

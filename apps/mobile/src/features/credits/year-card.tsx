@@ -1,4 +1,4 @@
-import type { CreditTotal } from '@campus/domain/courses/credit-totals';
+import { formatCreditNumber, type CreditTotal } from '@campus/domain/courses/credit-totals';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/i18n-provider';
@@ -21,10 +21,10 @@ export function YearCard({ academicYear, total }: { academicYear: number; total:
       </Text>
       <View accessible style={styles.total}>
         <Text variant="display" color="accent" isTabular>
-          {total.credits}
+          {formatCreditNumber(total.credits)}
         </Text>
         <Text variant="headerTitle" color="accent">
-          {t('credits.unit', { count: total.credits })}
+          {t('credits.unit')}
         </Text>
       </View>
       {total.unknownCourseCount > 0 && (

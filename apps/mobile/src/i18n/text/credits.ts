@@ -3,8 +3,7 @@ import { defineText } from '../define-text';
 export const creditsText = defineText({
   en: {
     title: 'Credits',
-    unit_one: 'credit',
-    unit_other: 'credits',
+    unit: 'credits',
     courseCount_one: '{{count}} course',
     courseCount_other: '{{count}} courses',
     unknownCount_one: 'Not counted: {{count}} course with unknown credits',
@@ -15,16 +14,6 @@ export const creditsText = defineText({
     byTermFootnote:
       'A course that spans several terms shows in each of them, and counts once in the year.',
     barLabel: '{{credits}} ({{term}} credits)',
-    axisLabels: {
-      spring_A: 'Spr.\nA',
-      spring_B: 'Spr.\nB',
-      spring_C: 'Spr.\nC',
-      summer_break: 'Sum.\nbreak',
-      fall_A: 'Fall\nA',
-      fall_B: 'Fall\nB',
-      fall_C: 'Fall\nC',
-      spring_break: 'Spr.\nbreak',
-    },
     byYear: 'By year',
     allYears: 'Total: {{credits}}',
     termCourses: 'Courses in {{term}}',
@@ -36,7 +25,7 @@ export const creditsText = defineText({
   },
   ja: {
     title: '単位',
-    unit_other: '単位',
+    unit: '単位',
     courseCount_other: '{{count}}科目',
     unknownCount_other: '単位数未定の{{count}}科目は含みません',
     unknown: '未定',
@@ -44,16 +33,6 @@ export const creditsText = defineText({
     byTerm: '学期別',
     byTermFootnote: '学期をまたぐ授業も、年度では1回と数えます。',
     barLabel: '{{credits}}（{{term}}の単位数）',
-    axisLabels: {
-      spring_A: '春A',
-      spring_B: '春B',
-      spring_C: '春C',
-      summer_break: '夏休み',
-      fall_A: '秋A',
-      fall_B: '秋B',
-      fall_C: '秋C',
-      spring_break: '春休み',
-    },
     byYear: '年度別',
     allYears: '合計 {{credits}}',
     termCourses: '{{term}}の授業',

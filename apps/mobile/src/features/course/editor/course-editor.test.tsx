@@ -44,7 +44,7 @@ describe('a course created by hand', () => {
     await user.press(screen.getByLabelText('Fall C'));
     await pressButton(user, 'Save');
 
-    expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a course title')).toBeOnTheScreen();
     expect(screen.getByText('Enter a number from 0 to 30')).toBeOnTheScreen();
     expect(screen.getByText('Choose at least one term')).toBeOnTheScreen();
   });
@@ -89,6 +89,23 @@ describe('a conflict', () => {
     await screen.findByText('Course saved');
 
     expect(await listRegistrations(context.personalDatabase)).toMatchObject([
+      { course: { title: 'Seminar' } },
+    ]);
+  });
+});
+
+describe('an overlap that a catalog update created', () => {
+  it('stays when one of the courses is renamed', async () => {
+    const registrations = [
+      buildRegistration({ course: buildCourse({ code: 'FG20204', title: 'Programming' }) }),
+      buildRegistration({ catalogStatus: 'manual' }),
+    ];
+    const { context, user } = await renderApp({ path: editorPath, registrations });
+    await user.paste(await screen.findByLabelText('Course title'), 'Seminar');
+    await saveCourse(user);
+
+    expect(await listRegistrations(context.personalDatabase)).toMatchObject([
+      { course: { title: 'Programming' } },
       { course: { title: 'Seminar' } },
     ]);
   });

@@ -7,7 +7,6 @@ import type { TFunction } from 'i18next';
 import { array, number, object, string, type ObjectSchema } from 'yup';
 
 import type { RegisterRequest } from '../../../data/registrations/registration-mutations';
-import { createTitleSchema } from '../../../ui/form-schemas';
 
 const MAX_CREDITS = 30;
 const CREDITS_PATTERN = /^\d+(\.\d{1,2})?$/;
@@ -47,7 +46,7 @@ export function createCourseSchema(
     nonWeeklyLabels: array(anyText).defined(),
   });
   return object({
-    title: isManual ? createTitleSchema(t) : anyText,
+    title: isManual ? shortText.required(t('course.editor.titleRequired')) : anyText,
     instructor: isManual ? shortText : anyText,
     room: isManual ? shortText : anyText,
     credits: isManual ? credits : anyText,

@@ -34,6 +34,8 @@ export function ManualCourseFields({ control, tint, isNew }: ManualCourseFieldsP
           control={control}
           name="room"
           label={t('course.fields.room')}
+          isLabelVisible
+          placeholder={t('course.room.placeholder')}
           icon={MapPinIcon}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -43,6 +45,8 @@ export function ManualCourseFields({ control, tint, isNew }: ManualCourseFieldsP
           control={control}
           name="instructor"
           label={t('course.fields.instructor')}
+          isLabelVisible
+          placeholder={t('course.editor.instructorPlaceholder')}
           icon={UserIcon}
           autoCapitalize="words"
           enterKeyHint="done"
@@ -51,6 +55,8 @@ export function ManualCourseFields({ control, tint, isNew }: ManualCourseFieldsP
           control={control}
           name="credits"
           label={t('course.fields.credits')}
+          isLabelVisible
+          placeholder={t('course.editor.creditsPlaceholder')}
           icon={AwardIcon}
           inputMode="decimal"
           enterKeyHint="done"

@@ -1,4 +1,3 @@
-import type { Term } from '@campus/domain/calendar/term';
 import type { CourseSchedule, Slot } from '@campus/domain/courses/course';
 import { getSchedules, type Registration } from '@campus/domain/courses/registration';
 import { isSameSlot, listTermSlots } from '@campus/domain/courses/slots';
@@ -9,19 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/i18n-provider';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Chip, ChipWrap } from '../../../ui/chip';
-import { FieldError } from '../../../ui/field-error';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import type { CourseFormValues } from './course-form';
 import { SlotGrid } from './slot-grid';
-
-const TERM_ROWS: readonly Term[][] = [
-  ['spring_A', 'spring_B', 'spring_C'],
-  ['fall_A', 'fall_B', 'fall_C'],
-  ['summer_break', 'spring_break'],
-];
+import { TermChips } from './term-chips';
 
 type ScheduleCardProps = {
   control: Control<CourseFormValues>;
@@ -43,7 +35,7 @@ export function ScheduleCard({
   otherRegistrations,
   onRemove,
 }: ScheduleCardProps) {
-  const { t, formatTerm, formatSchedule } = useFormatters();
+  const { t, formatSchedule } = useFormatters();
   const { field: termsField, fieldState } = useController({
     control,
     name: `schedules.${index}.terms`,
@@ -51,12 +43,6 @@ export function ScheduleCard({
   const { field: slotsField } = useController({ control, name: `schedules.${index}.slots` });
   const terms = termsField.value;
   const slots = slotsField.value;
-
-  function toggleTerm(term: Term) {
-    termsField.onChange(
-      terms.includes(term) ? terms.filter((other) => other !== term) : [...terms, term],
-    );
-  }
 
   function findOccupant(slot: Slot): Registration | undefined {
     return otherRegistrations.find((registration) =>
@@ -73,22 +59,11 @@ export function ScheduleCard({
     >
       <Card>
         <View role="group" aria-label={title} style={styles.fields}>
-          <View style={styles.terms}>
-            {TERM_ROWS.map((rowTerms, rowIndex) => (
-              <ChipWrap key={rowIndex}>
-                {rowTerms.map((term) => (
-                  <Chip
-                    key={term}
-                    label={formatTerm(term)}
-                    isSelected={terms.includes(term)}
-                    isOnCard
-                    onPress={() => toggleTerm(term)}
-                  />
-                ))}
-              </ChipWrap>
-            ))}
-            <FieldError message={fieldState.error?.message} />
-          </View>
+          <TermChips
+            value={terms}
+            error={fieldState.error?.message}
+            onChange={termsField.onChange}
+          />
           <SlotGrid
             days={days}
             value={slots}
@@ -112,4 +87,4 @@ export function ScheduleCard({
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.md }, terms: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

@@ -14,12 +14,14 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { useIsLargeText } from '../../../ui/text-scale';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 
 const VISIBLE_REMINDER_COUNT = 4;
 
 export function NextReminders({ registration }: { registration: Registration }) {
   const { t, formatRelativeDateTime } = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const reminders = listCourseReminders(useCalendars(), registration, now);
 
@@ -37,7 +39,7 @@ export function NextReminders({ registration }: { registration: Registration }) 
         {reminders.slice(0, VISIBLE_REMINDER_COUNT).map(({ fireAt, offset, classStartsAt }) => (
           <ListRow
             key={`${fireAt}/${offset}`}
-            leading={!isLargeText && <IconTile icon={BellIcon} tint={registration.hue} size={36} />}
+            leading={!isNarrow && <IconTile icon={BellIcon} tint={registration.hue} size={36} />}
             title={formatRelativeDateTime(fireAt, now)}
             isTitleBold
             subtitle={t('course.reminders.classAt', {
