@@ -1,7 +1,8 @@
+import type { Term } from '@campus/domain/calendar/term';
 import { buildCourse, buildRegistration, buildSchedule } from '@campus/domain/test/builders';
 import { buildExam } from '@campus/domain/test/content-builders';
 import { toInstant } from '@campus/domain/time';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, type UserEventInstance } from '@testing-library/react-native';
 
 import { listEvents } from '../../src/data/events/events';
 import { registerCourse } from '../../src/data/registrations/registration-mutations';
@@ -10,11 +11,11 @@ import { refreshExams } from '../../src/jobs/content-refresh/refresh-collections
 import { renderApp, waitForDerivedState } from '../render-app';
 import { createTestServices } from '../test-services';
 
-function buildTermCourse(title, term, day) {
+function buildTermCourse(title: string, term: Term, day: number) {
   return buildCourse({ code: title, title, schedules: [buildSchedule([term], { [day]: [1] })] });
 }
 
-function buildCourseExam(title, term, date) {
+function buildCourseExam(title: string, term: Term, date: string) {
   const startsAt = `${date}T08:40:00+09:00`;
   return buildExam({ id: title, courseId: `2026:${title}`, term, startsAt });
 }
@@ -47,7 +48,7 @@ async function renderExams() {
   return app;
 }
 
-async function addEthicsExam(user) {
+async function addEthicsExam(user: UserEventInstance) {
   await user.press(screen.getByRole('button', { name: 'Select all' }));
   await user.press(screen.getByRole('button', { name: 'Add 1 exam to calendar' }));
   await screen.findByText('Added');
@@ -110,10 +111,28 @@ it('shows the last class of a course without a published exam', async () => {
   expect(screen.getByText('Last class: Tue, Dec 22')).toBeOnTheScreen();
 });
 
+it('saves the new date and the typed memo of an exam that moves while its editor is open', async () => {
+  const { services, context, user } = await renderExams();
+  await addEthicsExam(user);
+  await user.press(screen.getByRole('button', { name: /Ethics/ }));
+  await user.paste(await screen.findByLabelText('Memo'), 'Open book');
+
+  services.sharedData.exams.publish([buildCourseExam('Ethics', 'fall_B', '2026-12-24')]);
+  await refreshExams(context, 2026);
+  await screen.findByDisplayValue('2026-12-24');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(async () =>
+    expect(await listEvents(context.personalDatabase)).toMatchObject([
+      { memo: 'Open book', recurrence: { date: '2026-12-24' } },
+    ]),
+  );
+});
+
 it('lists an exam that the student enters', async () => {
   const { user } = await renderExams();
 
-  await user.press(screen.getByRole('button', { name: 'Enter it yourself: Fencing' }));
+  await user.press(screen.getByRole('button', { name: 'Enter date: Fencing' }));
   await user.press(await screen.findByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('button', { name: /Entered/ })).toHaveTextContent(

@@ -36,7 +36,9 @@ type EventEditorProps = { draft: EventDraft; isNew: boolean; banner: ReactNode }
 export function EventEditor({ draft, isNew, banner }: EventEditorProps) {
   const { t } = useTranslation();
   const form = useForm<EventFormValues>({
-    defaultValues: draft.values,
+    // A published exam can move while it is open. The fields without an edit then follow it.
+    values: draft.values,
+    resetOptions: { keepDirtyValues: true },
     resolver: standardSchemaResolver(createEventSchema(t)),
   });
   const { control } = form;

@@ -19,8 +19,10 @@ function StoredEventEditor({ id }: { id: string }) {
   const event = useEvents().find((candidate) => candidate.id === id);
   const calendars = useCalendars();
   const today = useToday();
-  // Read once, so that after a delete the editor stays until the screen has closed.
-  const [draft] = useState(() => event && createStoredEventDraft(event, calendars, today));
+  const storedDraft = event && createStoredEventDraft(event, calendars, today);
+  // After a delete, the first draft keeps the editor on screen until it has closed.
+  const [firstDraft] = useState(storedDraft);
+  const draft = storedDraft ?? firstDraft;
 
   if (draft) {
     const banner = draft.examId !== null && <WithdrawnExamBanner examId={draft.examId} />;

@@ -43,16 +43,18 @@ export function AddExamsFooter({ selection }: { selection: ExamSelection }) {
 
   return (
     <>
-      <View style={styles.reminders}>
-        <Icon
-          icon={hasReminders && !isDenied ? BellIcon : BellOffIcon}
-          size={14}
-          color="textSecondary"
-        />
-        <Text variant="secondary" color="textSecondary" maxScale={1.4} style={styles.text}>
-          {describeReminders()}
-        </Text>
-      </View>
+      {count > 0 && (
+        <View style={styles.reminders}>
+          <Icon
+            icon={hasReminders && !isDenied ? BellIcon : BellOffIcon}
+            size={14}
+            color="textSecondary"
+          />
+          <Text variant="secondary" color="textSecondary" maxScale={1.4} style={styles.text}>
+            {describeReminders()}
+          </Text>
+        </View>
+      )}
       <Button
         icon={CalendarPlusIcon}
         label={count === 0 ? t('exams.selectPrompt') : t('exams.add', { count })}

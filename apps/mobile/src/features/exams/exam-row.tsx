@@ -29,13 +29,15 @@ function getRowStatus(listing: ExamListing, hasEnded: boolean): keyof typeof STA
 }
 
 function DateTile({ date, tint }: { date: LocalDate; tint: Tint }) {
-  const { formatWeekday } = useFormatters();
+  const { language, formatMonthDay, formatWeekday } = useFormatters();
+  // English readers differ on which number of `2/8` is the month.
+  const isNumeric = language === 'ja';
   const backgroundColor = useTheme().tints[tint].fill;
   const color = getTintTextColor(tint);
   return (
     <View style={[styles.tile, { backgroundColor }]}>
-      <Text variant="rowTitle" size={15} weight="heavy" color={color}>
-        {`${Number(date.slice(5, 7))}/${Number(date.slice(8))}`}
+      <Text variant="rowTitle" size={isNumeric ? 15 : 13} weight="heavy" color={color}>
+        {isNumeric ? `${Number(date.slice(5, 7))}/${Number(date.slice(8))}` : formatMonthDay(date)}
       </Text>
       <Text variant="badge" size={12} color={color}>
         {formatWeekday(getWeekday(date))}
@@ -95,7 +97,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 54,
+    minWidth: 56,
     minHeight: 56,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.tile,

@@ -26,8 +26,7 @@ export function ExamsScreen() {
   const canSelect = selection.selectableCount > 0;
   const termOptions = MODULES.map((value) => ({
     value,
-    // Six English labels do not fit on one line.
-    label: formatTerm(value).replace(' ', '\n'),
+    label: t(`course.compactTerms.${value}`),
     accessibilityLabel: formatTerm(value),
   }));
 

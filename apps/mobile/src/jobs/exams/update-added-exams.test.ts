@@ -115,6 +115,18 @@ describe('a withdrawn exam', () => {
     ]);
   });
 
+  it('is labelled in its reminders', async () => {
+    const { services, exams, notifications } = await setUpAddedExam();
+
+    exams.remove(['exam-1']);
+    await runBackgroundJobs(services);
+
+    expect(notifications.listPending().map(({ title }) => title)).toEqual([
+      'Withdrawn: Information Theory exam · tomorrow',
+      'Withdrawn: Information Theory exam · in 1 hour',
+    ]);
+  });
+
   it('keeps its event', async () => {
     const { services, context, exams } = await setUpAddedExam();
 

@@ -5,11 +5,12 @@ import {
   buildRegistration,
 } from '@campus/domain/test/builders';
 import { buildQuest } from '@campus/domain/test/content-builders';
+import type { Quest } from '@campus/domain/quests/quest';
 import { sumPoints } from '@campus/domain/quests/quest-progress';
 
-import { createHeadlessServices } from '../../../test/headless-services';
-import { seedContext } from '../../../test/seed';
-import { getAppContext } from '../../data/app-context';
+import { createHeadlessServices, type HeadlessServices } from '../../../test/headless-services';
+import { seedContext, type PersonalData } from '../../../test/seed';
+import { getAppContext, type AppContext } from '../../data/app-context';
 import { saveAssignment, setAssignmentDone } from '../../data/assignments/assignments';
 import { saveEvent } from '../../data/events/events';
 import { readQuestRecords } from '../../data/quests/quest-repository';
@@ -20,27 +21,37 @@ import { refreshDerivedState } from '../derived-state';
 import { getInAppNotices } from '../in-app-notices';
 import { updateQuests } from './update-quests';
 
-const courses = ['A', 'B', 'C'].map((code) => buildCourse({ code, schedules: [] }));
-const registrations = courses.map((course) => buildRegistration({ course }));
+const registrations = ['A', 'B', 'C'].map((code) =>
+  buildRegistration({ course: buildUnscheduledCourse(code) }),
+);
+let services: HeadlessServices;
 
-async function publishQuests(context, quests) {
-  context.services.sharedData.quests.publish(quests);
+beforeEach(() => {
+  services = createHeadlessServices();
+});
+
+function buildUnscheduledCourse(code: string) {
+  return buildCourse({ code, schedules: [] });
+}
+
+async function publishQuests(context: AppContext, quests: Quest[]) {
+  services.sharedData.quests.publish(quests);
   await refreshQuests(context);
   await refreshDerivedState(context);
 }
 
-async function startJobs(personalData, quests = [buildQuest()]) {
-  const context = await seedContext(createHeadlessServices(), personalData);
+async function startJobs(personalData: PersonalData, quests = [buildQuest()]) {
+  const context = await seedContext(services, personalData);
   await publishQuests(context, quests);
   return context;
 }
 
-async function readRecords(context) {
+async function readRecords(context: AppContext) {
   await refreshDerivedState(context);
   return readQuestRecords(context.personalDatabase);
 }
 
-async function readTotalPoints(context) {
+async function readTotalPoints(context: AppContext) {
   return sumPoints((await readRecords(context)).completions);
 }
 
@@ -52,7 +63,7 @@ describe('points', () => {
   });
 
   it('grants none again after a restart', async () => {
-    const { services } = await startJobs({ registrations });
+    await startJobs({ registrations });
 
     const restartedContext = await getAppContext({ ...services });
 
@@ -80,7 +91,7 @@ describe('points', () => {
   it('keeps the earned points and the title of a deleted quest', async () => {
     const context = await startJobs({ registrations });
 
-    context.services.sharedData.quests.remove(['add-3-courses']);
+    services.sharedData.quests.remove(['add-3-courses']);
     await refreshQuests(context);
 
     expect((await readRecords(context)).completions).toMatchObject([
@@ -100,10 +111,10 @@ describe('points', () => {
 
 describe('actions', () => {
   it('counts a course once when it is added again', async () => {
-    const context = await startJobs({ registrations: [registrations[0]] });
+    const context = await startJobs({ registrations: registrations.slice(0, 1) });
     await swapRegistrations(context, { removeIds: ['2026:A'] });
 
-    await registerCourse(context, { course: courses[0] });
+    await registerCourse(context, { course: buildUnscheduledCourse('A') });
 
     expect((await readRecords(context)).actionCounts).toEqual({ add_course: 1 });
   });
@@ -146,7 +157,7 @@ describe('actions', () => {
     const context = await startJobs({});
 
     for (const minuteCount of [0, 60, 1440]) {
-      context.services.clock.advanceMinutes(minuteCount);
+      services.clock.advanceMinutes(minuteCount);
       await recordBusCheck(context);
     }
 
@@ -159,7 +170,7 @@ it('announces a completion once', async () => {
   const listener = jest.fn();
   getInAppNotices(context).subscribe(listener);
 
-  await registerCourse(context, { course: courses[2] });
+  await registerCourse(context, { course: buildUnscheduledCourse('C') });
   await refreshDerivedState(context);
   await refreshDerivedState(context);
 
