@@ -1,5 +1,6 @@
 import { TWINS_URL } from '@campus/domain/courses/course-links';
 import { router } from 'expo-router';
+import ArchiveIcon from 'lucide-react-native/icons/archive';
 import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
 import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import SettingsIcon from 'lucide-react-native/icons/settings';
@@ -46,6 +47,13 @@ export function MoreScreen() {
         />
       </ListGroup>
       <ListGroup>
+        <SummaryRow
+          icon={ArchiveIcon}
+          tint="teal"
+          title={t('backup.title')}
+          summary={t('more.backupHint')}
+          onPress={() => router.navigate('/backup')}
+        />
         <SummaryRow
           icon={SettingsIcon}
           tint="neutral"

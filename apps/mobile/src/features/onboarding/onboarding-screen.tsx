@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
+import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
 import LanguagesIcon from 'lucide-react-native/icons/languages';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef } from 'react';
@@ -21,6 +22,9 @@ import { FeatureCards } from './feature-cards';
 
 const MIN_ILLUSTRATED_HEIGHT = 660;
 
+/** The screen to open above the timetable. */
+type NextPath = '/lms-link' | '/backup' | null;
+
 export function OnboardingScreen() {
   const { t, language } = useFormatters();
   const { colors } = useTheme();
@@ -29,17 +33,17 @@ export function OnboardingScreen() {
   const isLargeText = useIsLargeText();
   const { isOnboarded } = useSettings();
   const { mutate: saveSettings } = useAppMutation(updateSettings);
-  const shouldLinkRef = useRef(false);
+  const nextPathRef = useRef<NextPath>(null);
 
   // The tabs redirect here until they can read the saved setting, so navigation waits for it too.
   useEffect(() => {
     if (!isOnboarded) return;
     router.dismissTo('/');
-    if (shouldLinkRef.current) router.navigate('/lms-link');
+    if (nextPathRef.current) router.navigate(nextPathRef.current);
   }, [isOnboarded]);
 
-  function finishOnboarding(shouldLink: boolean): void {
-    shouldLinkRef.current = shouldLink;
+  function finishOnboarding(nextPath: NextPath): void {
+    nextPathRef.current = nextPath;
     saveSettings({ isOnboarded: true });
   }
 
@@ -54,6 +58,13 @@ export function OnboardingScreen() {
       }
       header={
         <View style={styles.header}>
+          <Button
+            label={t('backup.restoreShortcut')}
+            icon={ArchiveRestoreIcon}
+            variant="plain"
+            size="medium"
+            onPress={() => finishOnboarding('/backup')}
+          />
           <Button
             label={t('onboarding.switchLanguage')}
             icon={LanguagesIcon}
@@ -79,11 +90,11 @@ export function OnboardingScreen() {
           {t('onboarding.privacy')}
         </Text>
       </View>
-      <Button label={t('onboarding.link')} onPress={() => finishOnboarding(true)} />
+      <Button label={t('onboarding.link')} onPress={() => finishOnboarding('/lms-link')} />
       <Button
         label={t('onboarding.guest')}
         variant="surface"
-        onPress={() => finishOnboarding(false)}
+        onPress={() => finishOnboarding(null)}
       />
     </ScreenFrame>
   );
@@ -91,7 +102,12 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   gradient: { height: '60%' },
-  header: { alignItems: 'flex-end', paddingHorizontal: SCREEN_MARGIN },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   introduction: {
     flexGrow: 0.6,
     justifyContent: 'center',

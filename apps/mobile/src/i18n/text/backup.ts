@@ -3,6 +3,7 @@ import { defineText } from '../define-text';
 export const backupText = defineText({
   en: {
     title: 'Backup and export',
+    restoreShortcut: 'Restore data',
     counts: {
       courses: 'Courses',
       classes: 'Classes',
@@ -80,6 +81,7 @@ export const backupText = defineText({
   },
   ja: {
     title: '保存と書き出し',
+    restoreShortcut: '引き継ぎ',
     counts: {
       courses: '科目',
       classes: '授業',
