@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import type { FastifyPluginCallbackTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyReply } from 'fastify';
@@ -22,6 +22,9 @@ import { NO_ACADEMIC_YEAR, type ItemTable } from './content-tables.ts';
 import { formatCursor, resolveRevision } from './revision-history.ts';
 
 const MAX_AGE_SEC = 20;
+const LARGE_BODY_BYTES = 100_000;
+// Allows up to 500 catalogs a second, which exceeds a 1 Gbit/s link.
+const LARGE_BODY_INTERVAL_MS = 2;
 
 const AcademicYearSchema = Type.Integer({ minimum: 2000, maximum: 2100 });
 const UpdatedSinceSchema = Type.Optional(
@@ -71,10 +74,11 @@ export const contentRoutes: FastifyPluginCallbackTypebox<{ contentStore: Content
       sinceRevision: resolveRevision(history, scope, query.updated_since ?? ''),
       nextCursor: formatCursor(scope, collection.revisionId),
     });
-    // Sends one response per event loop iteration. Writing the catalog to every waiting client in
-    // one iteration would delay the bus routes.
-    sendQueue = sendQueue.then(() => setImmediate());
-    await sendQueue;
+    // Writing the catalog to every waiting client without a pause would delay the bus routes.
+    if (response.gzipBody.length > LARGE_BODY_BYTES) {
+      sendQueue = sendQueue.then(() => setTimeout(LARGE_BODY_INTERVAL_MS));
+      await sendQueue;
+    }
     await sendPreparedResponse(reply, response, MAX_AGE_SEC);
   }
 

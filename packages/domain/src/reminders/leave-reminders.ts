@@ -1,6 +1,11 @@
 import type { BusTripResponse } from '../bus/responses.ts';
 import { getBusAdvice } from '../commute/bus-advice.ts';
-import { listCommutes, listFirstClasses, type CommuteSources } from '../commute/commute.ts';
+import {
+  listCommutes,
+  listFirstClasses,
+  MAX_LEAD_MS,
+  type CommuteSources,
+} from '../commute/commute.ts';
 import { MINUTE_MS, type Instant } from '../time.ts';
 import type { Occurrence } from '../timetable/occurrences.ts';
 import type { Reminder } from './reminder.ts';
@@ -11,12 +16,15 @@ const LEAVE_LEAD_MINUTES = 10;
 /** `trips` holds the last predictions that the app downloaded. */
 export type LeaveReminderSources = CommuteSources & { trips: BusTripResponse[] };
 
+/** Skips each day whose reminder could only fire after `latestFireAt`. */
 export function listLeaveReminders(
   occurrences: readonly Occurrence[],
   sources: LeaveReminderSources,
-  now: Instant,
+  { now, latestFireAt }: { now: Instant; latestFireAt: Instant },
 ): Reminder[] {
   return listFirstClasses(occurrences).flatMap((firstClass): Reminder[] => {
+    const earliestFireAt = firstClass.startsAt - MAX_LEAD_MS - LEAVE_LEAD_MINUTES * MINUTE_MS;
+    if (earliestFireAt > latestFireAt) return [];
     const commutes = listCommutes(firstClass, sources);
     const advice = getBusAdvice(commutes, firstClass.startsAt, sources.trips, now);
     const homeStop = sources.stopGroups.get(sources.homeStopName);

@@ -1,6 +1,6 @@
 import type { Assignment } from '../assignments/assignment.ts';
 import type { Settings } from '../settings.ts';
-import { addDays, DAY_MS, MINUTE_MS, toLocalDate, type Instant } from '../time.ts';
+import { addDays, DAY_MS, MINUTE_MS, toLocalDate, type DateRange, type Instant } from '../time.ts';
 import {
   createEventOccurrence,
   listOccurrences,
@@ -57,11 +57,20 @@ function listDatedReminders({ assignments, events }: ReminderSources): Reminder[
   ];
 }
 
-function listRecurringReminders(sources: ReminderSources, now: Instant): Reminder[] {
+type Horizon = { range: DateRange; occurrences: Occurrence[] };
+
+function getWeeklyHorizon(sources: ReminderSources, now: Instant): Horizon {
   const today = toLocalDate(now);
   const range = { startDate: today, endDate: addDays(today, WEEKLY_HORIZON_DAYS) };
   const events = sources.events.filter(({ recurrence }) => recurrence.kind === 'weekly');
-  const occurrences = listOccurrences({ ...sources, events }, range);
+  return { range, occurrences: listOccurrences({ ...sources, events }, range) };
+}
+
+function listRecurringReminders(
+  sources: ReminderSources,
+  { range, occurrences }: Horizon,
+  now: Instant,
+): Reminder[] {
   const { isCalendarNoticeEnabled, isOnboarded } = sources.settings;
   return [
     ...occurrences
@@ -70,7 +79,6 @@ function listRecurringReminders(sources: ReminderSources, now: Instant): Reminde
     ...(isOnboarded && isCalendarNoticeEnabled
       ? listCalendarNotices(sources, occurrences, range)
       : []),
-    ...(sources.commute ? listLeaveReminders(occurrences, sources.commute, now) : []),
   ];
 }
 
@@ -84,12 +92,21 @@ function sortUpcoming(reminders: readonly Reminder[], now: Instant): Reminder[] 
 export function planReminders(sources: ReminderSources, now: Instant): Reminder[] {
   const datedReminders = sortUpcoming(listDatedReminders(sources), now);
   const reserved = datedReminders.slice(0, RESERVED_REMINDER_COUNT);
-  const remaining = sortUpcoming(
-    [...datedReminders.slice(RESERVED_REMINDER_COUNT), ...listRecurringReminders(sources, now)],
+  const freeCount = MAX_REMINDER_COUNT - reserved.length;
+  const horizon = getWeeklyHorizon(sources, now);
+  const candidates = sortUpcoming(
+    [
+      ...datedReminders.slice(RESERVED_REMINDER_COUNT),
+      ...listRecurringReminders(sources, horizon, now),
+    ],
     now,
-  );
-  return sortUpcoming(
-    [...reserved, ...remaining.slice(0, MAX_REMINDER_COUNT - reserved.length)],
-    now,
-  );
+  ).slice(0, freeCount);
+
+  // Planning a commute is the slowest step, and one after the last candidate would be discarded.
+  const latestFireAt = candidates[freeCount - 1]?.fireAt ?? Infinity;
+  const leaveReminders = sources.commute
+    ? listLeaveReminders(horizon.occurrences, sources.commute, { now, latestFireAt })
+    : [];
+  const remaining = sortUpcoming([...candidates, ...leaveReminders], now).slice(0, freeCount);
+  return sortUpcoming([...reserved, ...remaining], now);
 }
