@@ -1,5 +1,6 @@
 import { MODULES, type Term } from '@campus/domain/calendar/term';
 import type { Course, CourseSchedule, Slot } from '@campus/domain/courses/course';
+import { formatCreditNumber } from '@campus/domain/courses/credit-totals';
 import { groupConsecutiveSlots, type PeriodRange } from '@campus/domain/courses/slots';
 import { selectText, type Language } from '@campus/domain/language';
 import type { Occurrence } from '@campus/domain/timetable/occurrences';
@@ -99,8 +100,7 @@ export function createCourseFormatters(
 
   function formatCredits(credits: number | null): string {
     if (credits === null) return t('format.unknownCredits');
-    const digits = Number.isInteger(credits) ? credits.toFixed(1) : String(credits);
-    return t('format.credits', { credits: digits });
+    return t('format.credits', { credits: formatCreditNumber(credits) });
   }
 
   return {

@@ -13,12 +13,15 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from './tokens';
 
 type StackScreenProps = ScreenContentProps & {
   title?: string;
+  /** Draws `title` on one wider line, which leaves room for only an icon as `action`. */
+  isTitleSingleLine?: boolean;
   navigation?: 'back' | 'close';
   action?: ReactNode;
 };
 
 export function StackScreen({
   title,
+  isTitleSingleLine = false,
   navigation = 'back',
   action,
   ...contentProps
@@ -40,9 +43,9 @@ export function StackScreen({
           role="heading"
           variant="headerTitle"
           align="center"
-          numberOfLines={2}
+          numberOfLines={isTitleSingleLine ? 1 : 2}
           maxScale={1.3}
-          style={styles.title}
+          style={isTitleSingleLine ? styles.singleLineTitle : styles.title}
         >
           {title}
         </Text>
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
   trailingSide: { justifyContent: 'flex-end' },
   action: { flexDirection: 'row', gap: SPACING.sm },
   title: { maxWidth: '44%' },
+  singleLineTitle: { maxWidth: '62%' },
 });

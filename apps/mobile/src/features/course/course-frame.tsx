@@ -27,6 +27,7 @@ export function CourseFrame({ course, tint, ...screenProps }: CourseFrameProps) 
   return (
     <StackScreen
       title={isScrolled ? formatCourseTitle(course) : undefined}
+      isTitleSingleLine
       backdrop={
         <LinearGradient colors={[tints[tint].fill, colors.background]} style={styles.backdrop} />
       }
