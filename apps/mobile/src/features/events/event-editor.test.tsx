@@ -17,9 +17,9 @@ async function renderTitledEvent(services = createTestServices()) {
   return app;
 }
 
-async function saveEvent(): Promise<void> {
+async function saveEvent(expectedToast = 'Event saved'): Promise<void> {
   await pressButton('Save');
-  await screen.findByText('Event saved');
+  await screen.findByText(expectedToast);
 }
 
 async function attachPhoto(): Promise<void> {
@@ -149,7 +149,7 @@ describe('fields', () => {
       registrations: [buildRegistration({ typedRoom: '3A202' })],
     });
 
-    await saveEvent();
+    await saveEvent('Exam saved');
 
     expect(await listEvents(context.personalDatabase)).toMatchObject([
       {

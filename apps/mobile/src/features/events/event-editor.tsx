@@ -64,7 +64,7 @@ export function EventEditor({ draft, isNew, banner }: EventEditorProps) {
       title={t(TITLE_KEYS[draft.kind][isNew ? 'new' : 'stored'])}
       form={form}
       saveMutation={saveMutation}
-      savedMessage={t('events.saved')}
+      savedMessage={t(draft.kind === 'exam' ? 'events.examSaved' : 'events.saved')}
       deletion={isNew ? undefined : deletion}
     >
       {banner}
