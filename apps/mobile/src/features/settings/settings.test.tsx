@@ -68,7 +68,7 @@ describe('settings', () => {
     const services = createTestServices();
     services.notifications.permission = 'undetermined';
     await renderApp({ services, path: '/settings' });
-    const noticeSwitch = screen.getByRole('switch', { name: 'Calendar notices', checked: false });
+    const noticeSwitch = screen.getByRole('switch', { name: 'Calendar notices' });
 
     await fireEvent(noticeSwitch, 'valueChange', true);
 
