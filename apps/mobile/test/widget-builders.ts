@@ -11,7 +11,7 @@ import { createFormatters } from '../src/i18n/formatters';
 import type { WidgetSources } from '../src/jobs/widget/build-widget-snapshot';
 
 /** Meets in period 1 on Mondays, and so on the substitute day 2027-01-13. */
-export const MONDAY_REGISTRATION = buildRegistration({
+const MONDAY_REGISTRATION = buildRegistration({
   typedRoom: '3A204',
   course: buildCourse({
     code: 'GB11931',

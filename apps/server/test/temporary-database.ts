@@ -22,7 +22,12 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
   async function drop(): Promise<void> {
     await database.destroy();
-    await executeAsAdministrator(sql`drop database ${sql.id(databaseName)} with (force)`);
+    // `with (force)` fails for an ordinary role while autovacuum runs. A plain drop stops it.
+    await executeAsAdministrator(sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = ${databaseName} and pg_has_role(usesysid, 'member')
+    `);
+    await executeAsAdministrator(sql`drop database ${sql.id(databaseName)}`);
   }
 
   try {

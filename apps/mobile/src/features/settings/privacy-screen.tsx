@@ -21,7 +21,7 @@ const SOURCES = ['catalog', 'bus', 'map'] as const;
 
 const SOFTWARE_BY_LICENSE = {
   'MIT License':
-    'React, React Native, Expo, Reanimated, Gesture Handler, FlashList, TanStack Query, Kysely, op-sqlite, MapLibre React Native, i18next, axios, React Hook Form, yup, TypeBox, htmlparser2, fflate',
+    'React, React Native, Expo, Reanimated, Gesture Handler, FlashList, TanStack Query, Kysely, op-sqlite, MapLibre React Native, i18next, axios, React Hook Form, yup, htmlparser2, fflate',
   'ISC License': 'Lucide, Supercluster',
   'BSD 2-Clause License': 'MapLibre Native',
   'Public domain': 'SQLite',
