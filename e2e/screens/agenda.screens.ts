@@ -9,6 +9,12 @@ export const states: ScreenStates = {
     statementFault: { pattern: 'from "assignments"', fault: 'fail' },
     expectedError: /failed/,
   },
+  'bus-advice': {
+    route: '/agenda',
+    typicalWeek: true,
+    now: '2027-01-26T09:20',
+    settings: { homeStopName: 'つくばセンター' },
+  },
   'substitute-day': { route: '/agenda', typicalWeek: true, now: '2027-01-13T08:10' },
   'tight-transfer': {
     route: '/agenda?date=2027-01-28',

@@ -1,4 +1,5 @@
 import type { BusTripResponse } from '../bus/responses.ts';
+import { getReferencedItem } from '../bus/schedule-index.ts';
 import { getBusAdvice } from '../commute/bus-advice.ts';
 import {
   listCommutes,
@@ -29,8 +30,9 @@ export function listLeaveReminders(
     const advice = getBusAdvice(commutes, firstClass.startsAt, sources.trips, now);
     const homeStop = sources.stopGroups.get(sources.homeStopName);
     if (advice?.kind !== 'take' || !homeStop) return [];
-    const { departsAt } = advice;
+    const { departsAt, commute } = advice;
+    const route = getReferencedItem(sources.index.routesById, commute.ride.routeId);
     const fireAt = departsAt - LEAVE_LEAD_MINUTES * MINUTE_MS;
-    return [{ kind: 'leave', fireAt, departsAt, homeStop, firstClass }];
+    return [{ kind: 'leave', fireAt, departsAt, homeStop, route, firstClass }];
   });
 }

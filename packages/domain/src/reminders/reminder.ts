@@ -1,4 +1,5 @@
 import type { Assignment } from '../assignments/assignment.ts';
+import type { BusRoute } from '../bus/schedule.ts';
 import type { StopGroup } from '../bus/stop-groups.ts';
 import type { Term } from '../calendar/term.ts';
 import type { Instant, LocalDate, Weekday } from '../time.ts';
@@ -15,5 +16,11 @@ export type Reminder = { fireAt: Instant } & (
       firstClass: CourseOccurrence | null;
     }
   | { kind: 'registration_deadline'; date: LocalDate; term: Term }
-  | { kind: 'leave'; departsAt: Instant; homeStop: StopGroup; firstClass: CourseOccurrence }
+  | {
+      kind: 'leave';
+      departsAt: Instant;
+      homeStop: StopGroup;
+      route: BusRoute;
+      firstClass: CourseOccurrence;
+    }
 );

@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { AlertBanner } from './alert-banner';
 import { useBusFormatters } from './bus-formatters';
 import { DirectionCard } from './direction-card';
+import { HomeStopPrompt } from './home-stop-prompt';
 import type { RealtimeStatus } from './realtime-status';
 
 type BoardContentProps = { index: ScheduleIndex; board: Board; status: RealtimeStatus };
@@ -81,6 +82,7 @@ export function BoardContent({ index, board, status }: BoardContentProps) {
         <DirectionCard key={direction.key} index={index} direction={direction} now={status.now} />
       ))}
       {!hasDepartures && board.expiredFeeds.length === 0 && <NoDepartures />}
+      {hasDepartures && <HomeStopPrompt />}
       <View>
         {footnotes.map((footnote) => (
           <Text key={footnote} variant="caption" color="textSecondary" align="center">

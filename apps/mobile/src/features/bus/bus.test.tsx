@@ -33,6 +33,17 @@ describe('the board', () => {
     expect(await screen.findByText('Kanto Railway timetable of Jan 2022')).toBeVisible();
   });
 
+  it('offers to choose a home stop', async () => {
+    await renderBus();
+    expect(await findButton(/Choose your home stop/)).toBeVisible();
+  });
+
+  it('omits that offer once a home stop is set', async () => {
+    await renderApp({ path: '/bus', settings: { homeStopName: 'つくばセンター' } });
+    await screen.findByText('Kanto Railway timetable of Jan 2022');
+    expect(screen.queryByText('Choose your home stop')).toBeNull();
+  });
+
   it('shows a canceled bus', async () => {
     await renderBus(({ bus }) => bus.cancelTrip(NEXT_TRIP_ID));
     expect(await findButton(/10:00.*Canceled/)).toBeVisible();

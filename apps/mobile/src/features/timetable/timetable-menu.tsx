@@ -29,7 +29,7 @@ export function TimetableMenu({ onShiftWeek }: { onShiftWeek: (weekCount: number
     { title: t('timetable.importCourses'), icon: DownloadIcon, path: '/import-courses' },
     { title: t('timetable.importRooms'), icon: DoorOpenIcon, path: '/import-rooms' },
     { title: t('timetable.createCourse'), icon: PencilLineIcon, path: '/course-editor' },
-    { title: t('timetable.chooseHomeStop'), icon: BusFrontIcon, path: '/home-stop' },
+    { title: t('travel.chooseHomeStop'), icon: BusFrontIcon, path: '/home-stop' },
   ];
 
   function shiftWeek(weekCount: number): void {

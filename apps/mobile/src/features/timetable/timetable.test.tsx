@@ -214,6 +214,8 @@ describe('next-class card', () => {
     expect(services.notifications.listPending()[0]).toMatchObject({
       fireAt: toInstant('2027-01-26', '11:40'),
       title: 'Time to leave',
+      body: 'The 11:50 bus from Tsukuba Center (Campus Loop, counterclockwise) is the last one in time for Information Theory',
+      path: '/agenda?date=2027-01-26',
     });
   });
 });
@@ -232,6 +234,18 @@ describe('agenda', () => {
     await renderApp({ path: '/agenda?date=2027-01-15' });
 
     expect(await screen.findByRole('link', { name: /Fall C registration closes/ })).toBeVisible();
+  });
+
+  it('names the route and the alighting stop of the bus to the first class', async () => {
+    await renderApp({
+      path: '/agenda',
+      services: createServicesAt('2027-01-26', '11:20'),
+      registrations: [registration],
+      settings: { homeStopName: 'つくばセンター' },
+    });
+
+    const name = /11:50.*Campus Loop, counterclockwise.*Get off at .+, then walk \d+ min/;
+    expect(await screen.findByRole('button', { name })).toBeVisible();
   });
 
   it('warns of a tight transfer', async () => {

@@ -24,7 +24,11 @@ function listContentValues(reminder: Reminder, formatters: Formatters): unknown[
     case 'registration_deadline':
       return [reminder.term];
     case 'leave':
-      return [reminder.homeStop.name, listOccurrenceValues(reminder.firstClass, formatters)];
+      return [
+        reminder.homeStop.name,
+        reminder.route.id,
+        listOccurrenceValues(reminder.firstClass, formatters),
+      ];
   }
 }
 

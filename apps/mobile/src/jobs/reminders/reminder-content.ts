@@ -60,7 +60,7 @@ export function createReminderContent(
           term: formatters.formatTerm(reminder.term),
         }),
         body: t('reminders.registrationDeadlineBody'),
-        path: '/',
+        path: getAgendaPath(reminder.date),
       };
     case 'leave':
       return {
@@ -68,9 +68,10 @@ export function createReminderContent(
         body: t('travel.leaveBody', {
           time: formatTime(reminder.departsAt),
           stop: selectText(formatters.language, reminder.homeStop.name, reminder.homeStop.nameEn),
+          route: selectText(formatters.language, reminder.route.name, reminder.route.nameEn),
           title: formatOccurrenceTitle(reminder.firstClass),
         }),
-        path: '/',
+        path: getAgendaPath(reminder.firstClass.date),
       };
   }
 }

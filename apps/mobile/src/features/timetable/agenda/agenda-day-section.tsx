@@ -1,4 +1,5 @@
 import type { RegistrationLookup } from '@campus/domain/assignments/assignment-course';
+import { listFirstClasses } from '@campus/domain/commute/commute';
 import type { Registration } from '@campus/domain/courses/registration';
 import { getAssignmentPath, getOccurrencePath } from '@campus/domain/item-paths';
 import { countDaysBetween, toInstant, toLocalTime } from '@campus/domain/time';
@@ -8,6 +9,7 @@ import {
   type DeadlineEntry,
   type OccurrenceEntry,
 } from '@campus/domain/timetable/agenda';
+import type { CourseOccurrence } from '@campus/domain/timetable/occurrences';
 import { router } from 'expo-router';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
@@ -26,6 +28,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADII, SPACING } from '../../../ui/tokens';
 import { getDayLabel } from '../day-labels';
 import { AgendaRow } from './agenda-row';
+import { BusAdviceRow } from './bus-advice-row';
 import { RegistrationDeadlineRow } from './registration-deadline-row';
 
 function OccurrenceRow({ occurrence, transfer }: OccurrenceEntry) {
@@ -94,12 +97,22 @@ function DeadlineRow({
   );
 }
 
-type Props = { day: AgendaDay; findRegistration: RegistrationLookup };
+function findFirstClass({ entries }: AgendaDay): CourseOccurrence | undefined {
+  const occurrences = entries
+    .filter((entry) => entry.kind === 'occurrence')
+    .map(({ occurrence }) => occurrence)
+    .filter((occurrence) => !isCanceledClass(occurrence));
+  return listFirstClasses(occurrences)[0];
+}
 
-export function AgendaDaySection({ day, findRegistration }: Props) {
+type Props = { day: AgendaDay; hasBusAdvice: boolean; findRegistration: RegistrationLookup };
+
+export function AgendaDaySection({ day, hasBusAdvice, findRegistration }: Props) {
   const formatters = useFormatters();
   const { t, joinParts, formatDate, formatRelativeDate } = formatters;
   const today = useToday();
+  const { homeStopName } = useSettings();
+  const firstClass = findFirstClass(day);
   const { academicDay, closingTerms, entries } = day;
   const { date } = academicDay;
   const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
@@ -113,6 +126,9 @@ export function AgendaDaySection({ day, findRegistration }: Props) {
       detail={getDayLabel(academicDay, formatters)?.long}
       color={academicDay.kind === 'substitute' ? 'warning' : date === today ? 'accent' : undefined}
     >
+      {hasBusAdvice && firstClass && homeStopName !== null && (
+        <BusAdviceRow firstClass={firstClass} homeStopName={homeStopName} />
+      )}
       <ListGroup>
         {closingTerms.map((term) => (
           <RegistrationDeadlineRow key={term} term={term} />

@@ -83,6 +83,7 @@ function AgendaDays({ startDate, assignments }: AgendaDaysProps) {
             <AgendaDaySection
               key={day.academicDay.date}
               day={day}
+              hasBusAdvice={day.academicDay.date === startDate}
               findRegistration={findRegistration}
             />
           ))
