@@ -103,6 +103,28 @@ describe('a synced assignment', () => {
   });
 });
 
+describe('completing an assignment', () => {
+  const options = { path: '/assignment/assignment-1', assignments: [buildAssignment()] };
+
+  it('closes the editor', async () => {
+    const { user } = await renderApp(options);
+
+    await user.press(await screen.findByRole('button', { name: 'Mark done' }));
+
+    expect(await screen.findByRole('tab', { name: 'Timetable' })).toBeVisible();
+  });
+
+  it('keeps the editor open while it has unsaved edits', async () => {
+    const { user } = await renderApp(options);
+    await fireEvent.changeText(await screen.findByLabelText('Memo'), 'Submitted as PDF');
+
+    await user.press(screen.getByRole('button', { name: 'Mark done' }));
+
+    await screen.findByRole('button', { name: 'Undo' });
+    expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Submitted as PDF');
+  });
+});
+
 it('explains that a deleted assignment is gone', async () => {
   await renderApp({ path: '/assignment/assignment-1' });
 

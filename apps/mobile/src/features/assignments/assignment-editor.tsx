@@ -5,7 +5,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import CheckIcon from 'lucide-react-native/icons/check';
 import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppMutation } from '../../data/app-context-hooks';
@@ -22,6 +22,7 @@ import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { Button } from '../../ui/button';
 import { EditorScreen } from '../../ui/editor-screen';
 import { FormTextField } from '../../ui/form-text-field';
+import { goBack } from '../../ui/go-back';
 import { HueBar } from '../../ui/hue-bar';
 import { ListGroup } from '../../ui/list-group';
 import { ReminderOffsetPicker } from '../../ui/reminder-offset-picker';
@@ -52,6 +53,7 @@ export function AssignmentEditor({
     resolver: standardSchemaResolver(createAssignmentSchema(t, assignment.source)),
   });
   const { control } = form;
+  const { isDirty } = useFormState({ control });
   const [courseId, courseTitle, hasDeadline] = useWatch({
     control,
     name: ['courseId', 'courseTitle', 'hasDeadline'],
@@ -115,22 +117,30 @@ export function AssignmentEditor({
       </ListGroup>
       {hasDeadline && <ReminderOffsetPicker value={offsets.value} onChange={offsets.onChange} />}
       {hasDeadline && offsets.value.length > 0 && <PermissionBanner />}
-      {!isNew && <DoneButton assignment={assignment} />}
+      {!isNew && <DoneButton assignment={assignment} hasUnsavedEdits={isDirty} />}
     </EditorScreen>
   );
 }
 
-function DoneButton({ assignment }: { assignment: Assignment }) {
+type DoneButtonProps = { assignment: Assignment; hasUnsavedEdits: boolean };
+
+/** Completing the assignment closes the editor, unless that would discard edits. */
+function DoneButton({ assignment, hasUnsavedEdits }: DoneButtonProps) {
   const { t } = useTranslation();
   const { mutate: setDone } = useSetDoneMutation();
   const isOpen = isAssignmentOpen(assignment);
+
+  function toggleDone() {
+    const shouldClose = isOpen && !hasUnsavedEdits;
+    setDone({ assignment, isDone: isOpen }, { onSuccess: shouldClose ? goBack : undefined });
+  }
 
   return (
     <Button
       variant={isOpen ? 'success' : 'surface'}
       icon={isOpen ? CheckIcon : UndoIcon}
       label={t(isOpen ? 'assignments.editor.markDone' : 'assignments.editor.reopen')}
-      onPress={() => setDone({ assignment, isDone: isOpen })}
+      onPress={toggleDone}
     />
   );
 }
