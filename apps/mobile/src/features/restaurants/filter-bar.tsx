@@ -53,6 +53,13 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps) {
         />
         <Chip
           isFloating
+          icon={TimerIcon}
+          label={t('restaurants.filters.lunch')}
+          isSelected={fitsLunch}
+          onPress={() => updateFilters({ fitsLunch: !fitsLunch })}
+        />
+        <Chip
+          isFloating
           kind="dropdown"
           label={summarizeSelection(cuisineNames, t('restaurants.filters.cuisine'))}
           isSelected={cuisines.length > 0}
@@ -67,13 +74,6 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps) {
           )}
           isSelected={priceBands.length > 0}
           onPress={() => setIsSheetOpen(true)}
-        />
-        <Chip
-          isFloating
-          icon={TimerIcon}
-          label={t('restaurants.filters.lunch')}
-          isSelected={fitsLunch}
-          onPress={() => updateFilters({ fitsLunch: !fitsLunch })}
         />
       </ChipRow>
       <Sheet

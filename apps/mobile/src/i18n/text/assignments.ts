@@ -110,7 +110,7 @@ export const assignmentsText = defineText({
     reopened: '「{{title}}」を未完了に戻しました',
     sync: {
       link: 'manaba と連携する',
-      syncNow: 'いますぐ同期',
+      syncNow: '今すぐ同期',
       syncing: 'manaba と同期中…',
       never: 'まだ同期していません',
       justNow: 'manaba と同期済み',

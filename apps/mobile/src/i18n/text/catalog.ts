@@ -114,12 +114,12 @@ export const catalogText = defineText({
       title: 'ほかの追加方法',
       browse: '{{scope}}の授業一覧',
       browseHint: '科目番号の順に表示',
-      import: 'TWINSから取り込む',
+      import: 'TWINS から取り込む',
       importHint: '履修中の授業をまとめて追加',
       importRooms: '教室を取り込む',
-      importRoomsHint: '学内限定のExcelから',
+      importRoomsHint: '学内限定の Excel から',
       create: '授業を自分で作る',
-      createHint: 'KdBにない授業やゼミに',
+      createHint: 'KdB にない授業やゼミに',
     },
     noMatch: {
       title: '授業が見つかりません',
@@ -152,8 +152,8 @@ export const catalogText = defineText({
     },
     update: {
       changed: '{{title}}の情報が変わりました',
-      removed: '{{title}}がKdBからなくなりました',
-      removedBody: '時間割には残しています。TWINSで確認してください。',
+      removed: '{{title}}が KdB からなくなりました',
+      removedBody: '時間割には残しています。TWINS で確認してください。',
       changedBody: '変更: {{fields}}',
       field: {
         title: '科目名',
