@@ -236,6 +236,19 @@ describe('agenda', () => {
     expect(await screen.findByRole('link', { name: /Fall C registration closes/ })).toBeVisible();
   });
 
+  it('is the target of the registration deadline notice', async () => {
+    const { services, context } = await renderApp({
+      services: createServicesAt('2027-01-14', '12:00'),
+      registrations: [registration],
+    });
+
+    await waitForDerivedState(context);
+
+    expect(services.notifications.listPending()).toMatchObject([
+      { fireAt: toInstant('2027-01-14', '20:00'), path: '/agenda?date=2027-01-15' },
+    ]);
+  });
+
   it('names the route and the alighting stop of the bus to the first class', async () => {
     await renderApp({
       path: '/agenda',
