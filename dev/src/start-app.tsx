@@ -7,6 +7,7 @@ import { PhoneFrame } from './frame/phone-frame';
 import type { Preview } from './preview';
 import type { Scenario, ServerUrls } from './scenario/scenario';
 import { seedScenario } from './scenario/seed-scenario';
+import { suppressClickAfterDrag } from './suppress-click-after-drag';
 
 // `npm run dev` sets these for the servers that it starts.
 const DEVELOPMENT_SERVERS: ServerUrls = {
@@ -28,6 +29,7 @@ export async function startApp(): Promise<void> {
     : await createPreview({ servers: DEVELOPMENT_SERVERS }, 'local_storage');
 
   document.documentElement.style.setProperty('--text-scale', String(scenario?.textScale ?? 1));
+  suppressClickAfterDrag();
   window.preview = preview;
   window.parent.postMessage(PREVIEW_READY_MESSAGE);
 

@@ -1,4 +1,3 @@
-import { use } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
@@ -8,31 +7,20 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { WasSwipedContext } from './swipe-context';
-
 type PressableProps = Omit<NativePressableProps, 'style'> & {
   /** `scale` suits a button or card, `dim` a full-width row, and `highlight` an empty overlay. */
   feedback?: 'scale' | 'dim' | 'highlight';
   style?: StyleProp<ViewStyle>;
 };
 
-export function Pressable({
-  feedback = 'scale',
-  style,
-  onPress,
-  ...pressableProps
-}: PressableProps) {
+export function Pressable({ feedback = 'scale', style, ...pressableProps }: PressableProps) {
   const isMotionReduced = useReducedMotion();
-  const wasSwiped = use(WasSwipedContext);
   const pressedStyle = styles[feedback === 'scale' && isMotionReduced ? 'dim' : feedback];
 
   return (
     <NativePressable
       role="button"
       style={({ pressed }) => [style, pressed && pressedStyle]}
-      onPress={(event) => {
-        if (!wasSwiped()) onPress?.(event);
-      }}
       {...pressableProps}
     />
   );

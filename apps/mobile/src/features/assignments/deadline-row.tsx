@@ -11,7 +11,6 @@ import { AssignmentSummary } from '../../shared/assignment-summary';
 import { DeadlineStatus } from '../../shared/deadline-status';
 import { useSetDoneMutation } from '../../shared/use-set-done-mutation';
 import { Icon } from '../../ui/icon';
-import { WasSwipedContext } from '../../ui/swipe-context';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/text-scale';
 import { createThemedStyles } from '../../ui/theme';
@@ -46,17 +45,15 @@ export function DeadlineRow({
           onLayout={dismissal.measureContent}
           style={[styles.content, dismissal.contentStyle]}
         >
-          <WasSwipedContext value={dismissal.wasSwiped}>
-            <AssignmentSummary
-              assignment={assignment}
-              courseTitle={courseTitle}
-              tint={tint}
-              onOpen={() => router.navigate(getAssignmentPath(assignment.id))}
-              onToggleDone={dismissal.dismissRow}
-              isStacked={isLargeText}
-              status={assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}
-            />
-          </WasSwipedContext>
+          <AssignmentSummary
+            assignment={assignment}
+            courseTitle={courseTitle}
+            tint={tint}
+            onOpen={() => router.navigate(getAssignmentPath(assignment.id))}
+            onToggleDone={dismissal.dismissRow}
+            isStacked={isLargeText}
+            status={assignment.dueAt !== null && <DeadlineStatus dueAt={assignment.dueAt} />}
+          />
         </Animated.View>
       </GestureDetector>
     </Animated.View>

@@ -23,7 +23,6 @@ type RowDismissal = {
   actionStyle: AnimatedStyle<ViewStyle>;
   measureContent: (event: LayoutChangeEvent) => void;
   dismissRow: () => void;
-  wasSwiped: () => boolean;
 };
 
 /**
@@ -39,14 +38,12 @@ export function useRowDismissal(
   const collapseProgress = useSharedValue(0);
   const contentHeight = useSharedValue(0);
   const isDismissed = useSharedValue(false);
-  const isSwipe = useSharedValue(false);
 
   useLayoutEffect(() => {
     isDismissed.set(false);
-    isSwipe.set(false);
     offset.set(0);
     collapseProgress.set(0);
-  }, [itemId, isDismissed, isSwipe, offset, collapseProgress]);
+  }, [itemId, isDismissed, offset, collapseProgress]);
 
   function restoreRow() {
     isDismissed.set(false);
@@ -74,13 +71,8 @@ export function useRowDismissal(
     testID: `swipe-${itemId}`,
     activeOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onBegin: () => {
-      'worklet';
-      isSwipe.set(false);
-    },
     onUpdate: ({ translationX }) => {
       'worklet';
-      isSwipe.set(true);
       offset.set(Math.max(0, translationX));
     },
     onDeactivate: ({ translationX, canceled }) => {
@@ -106,6 +98,5 @@ export function useRowDismissal(
     actionStyle,
     measureContent: (event) => contentHeight.set(event.nativeEvent.layout.height),
     dismissRow,
-    wasSwiped: () => isSwipe.get(),
   };
 }

@@ -4,7 +4,6 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { WasSwipedContext } from '../../../ui/swipe-context';
 import { SPRING } from '../../../ui/tokens';
 
 const ACTIVATION_DISTANCE = 16;
@@ -17,18 +16,12 @@ type Props = { onSwipe: (weekCount: number) => void; children: ReactNode };
 
 export function WeekSwipe({ onSwipe, children }: Props) {
   const offset = useSharedValue(0);
-  const isSwipe = useSharedValue(false);
   const gesture = usePanGesture({
     testID: 'week-swipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onBegin: () => {
-      'worklet';
-      isSwipe.set(false);
-    },
     onUpdate: ({ translationX }) => {
       'worklet';
-      isSwipe.set(true);
       offset.set(translationX * DRAG_RESISTANCE);
     },
     onDeactivate: ({ translationX, canceled }) => {
@@ -48,9 +41,7 @@ export function WeekSwipe({ onSwipe, children }: Props) {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={[styles.content, style]}>
-        <WasSwipedContext value={() => isSwipe.get()}>{children}</WasSwipedContext>
-      </Animated.View>
+      <Animated.View style={[styles.content, style]}>{children}</Animated.View>
     </GestureDetector>
   );
 }
