@@ -7,7 +7,7 @@ import {
 
 import { TextField, type TextFieldProps } from './text-field';
 
-type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
+export type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 };

@@ -1,6 +1,5 @@
 import type { Assignment } from '@campus/domain/assignments/assignment';
 import { isAssignmentOpen } from '@campus/domain/assignments/deadline';
-import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import CheckIcon from 'lucide-react-native/icons/check';
 import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
@@ -23,9 +22,9 @@ import { Button } from '../../ui/button';
 import { EditorScreen } from '../../ui/editor-screen';
 import { FormTextField } from '../../ui/form-text-field';
 import { goBack } from '../../ui/go-back';
-import { HueBar } from '../../ui/hue-bar';
 import { ListGroup } from '../../ui/list-group';
 import { ReminderOffsetPicker } from '../../ui/reminder-offset-picker';
+import { TitleField } from '../../ui/title-field';
 import {
   applyAssignmentFormValues,
   createAssignmentSchema,
@@ -90,18 +89,13 @@ export function AssignmentEditor({
         <SyncedAssignmentCard assignment={assignment} tint={tint} />
       ) : (
         <>
-          <ListGroup>
-            <FormTextField
-              control={control}
-              name="title"
-              variant="headerTitle"
-              label={t('common.title')}
-              leading={<HueBar hue={tint} />}
-              lengthLimit={MAX_TITLE_LENGTH}
-              autoFocus={isNew}
-              enterKeyHint="done"
-            />
-          </ListGroup>
+          <TitleField
+            control={control}
+            name="title"
+            label={t('common.title')}
+            tint={tint}
+            autoFocus={isNew}
+          />
           <DeadlineFields control={control} />
         </>
       )}

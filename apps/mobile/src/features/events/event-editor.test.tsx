@@ -226,6 +226,14 @@ describe('leaving', () => {
     expect(await listEvents(context.personalDatabase)).toEqual([]);
   });
 
+  it('names an exam in its delete prompt', async () => {
+    await renderApp({ path: '/event/event-1', events: [buildEvent({ kind: 'exam' })] });
+
+    await pressButton('Delete exam');
+
+    expect(await screen.findByText('Delete this exam?')).toBeVisible();
+  });
+
   it('explains that a deleted event is gone', async () => {
     await renderApp({ path: '/event/event-1' });
 

@@ -1,4 +1,3 @@
-import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
@@ -12,9 +11,9 @@ import { requestNotificationPermission } from '../../data/notifications/notifica
 import { PermissionBanner } from '../../shared/permission-banner';
 import { EditorScreen } from '../../ui/editor-screen';
 import { FormTextField } from '../../ui/form-text-field';
-import { HueBar } from '../../ui/hue-bar';
 import { ListGroup } from '../../ui/list-group';
 import { ReminderOffsetPicker } from '../../ui/reminder-offset-picker';
+import { TitleField } from '../../ui/title-field';
 import {
   createEventSchema,
   toCalendarEvent,
@@ -26,15 +25,11 @@ import { PhotoField } from './photo-field';
 import { ScheduleFields } from './schedule-fields';
 import { UrlField } from './url-field';
 
-const TITLE_KEYS = {
-  personal: { new: 'events.newTitle', stored: 'events.editTitle' },
-  exam: { new: 'events.newExamTitle', stored: 'events.editExamTitle' },
-} as const;
-
 type EventEditorProps = { draft: EventDraft; isNew: boolean; banner: ReactNode };
 
 export function EventEditor({ draft, isNew, banner }: EventEditorProps) {
   const { t } = useTranslation();
+  const { kind } = draft;
   const form = useForm<EventFormValues>({
     // A published exam can move while it is open. The fields without an edit then follow it.
     values: draft.values,
@@ -53,34 +48,29 @@ export function EventEditor({ draft, isNew, banner }: EventEditorProps) {
   const isStoredAsWeekly = draft.values.recurrenceKind === 'weekly';
   const deletion = {
     mutation: useAppMutation((context) => deleteEvent(context, draft.id)),
-    label: t('events.delete'),
-    promptTitle: t('events.deleteTitle'),
+    label: t(`events.${kind}.delete`),
+    promptTitle: t(`events.${kind}.deleteTitle`),
     promptMessage: t(isStoredAsWeekly ? 'events.deleteWeeklyMessage' : 'events.deleteMessage'),
-    deletedMessage: t('events.deleted'),
+    deletedMessage: t(`events.${kind}.deleted`),
   };
 
   return (
     <EditorScreen
-      title={t(TITLE_KEYS[draft.kind][isNew ? 'new' : 'stored'])}
+      title={t(isNew ? `events.${kind}.newTitle` : `events.${kind}.editTitle`)}
       form={form}
       saveMutation={saveMutation}
-      savedMessage={t(draft.kind === 'exam' ? 'events.examSaved' : 'events.saved')}
+      savedMessage={t(`events.${kind}.saved`)}
       deletion={isNew ? undefined : deletion}
     >
       {banner}
-      <ListGroup>
-        <FormTextField
-          control={control}
-          name="title"
-          variant="headerTitle"
-          label={t('common.title')}
-          leading={<HueBar hue={hue.value} />}
-          lengthLimit={MAX_TITLE_LENGTH}
-          autoFocus={draft.values.title === ''}
-          enterKeyHint="done"
-        />
-      </ListGroup>
-      <ScheduleFields form={form} canRepeat={draft.kind === 'personal'} />
+      <TitleField
+        control={control}
+        name="title"
+        label={t('common.title')}
+        tint={hue.value}
+        autoFocus={draft.values.title === ''}
+      />
+      <ScheduleFields form={form} canRepeat={kind === 'personal'} />
       <ListGroup>
         <FormTextField
           control={control}

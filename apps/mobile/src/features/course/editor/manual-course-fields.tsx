@@ -1,4 +1,3 @@
-import { MAX_TITLE_LENGTH } from '@campus/domain/events/calendar-event';
 import AwardIcon from 'lucide-react-native/icons/award';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import UserIcon from 'lucide-react-native/icons/user';
@@ -6,9 +5,9 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../../ui/form-text-field';
-import { HueBar } from '../../../ui/hue-bar';
 import { ListGroup } from '../../../ui/list-group';
 import type { Tint } from '../../../ui/theme';
+import { TitleField } from '../../../ui/title-field';
 import type { CourseFormValues } from './course-form';
 
 type ManualCourseFieldsProps = { control: Control<CourseFormValues>; tint: Tint; isNew: boolean };
@@ -17,18 +16,13 @@ export function ManualCourseFields({ control, tint, isNew }: ManualCourseFieldsP
   const { t } = useTranslation();
   return (
     <>
-      <ListGroup>
-        <FormTextField
-          control={control}
-          name="title"
-          variant="headerTitle"
-          label={t('course.editor.courseTitle')}
-          leading={<HueBar hue={tint} />}
-          lengthLimit={MAX_TITLE_LENGTH}
-          autoFocus={isNew}
-          enterKeyHint="done"
-        />
-      </ListGroup>
+      <TitleField
+        control={control}
+        name="title"
+        label={t('course.editor.courseTitle')}
+        tint={tint}
+        autoFocus={isNew}
+      />
       <ListGroup>
         <FormTextField
           control={control}
