@@ -3,9 +3,9 @@ import type { Course } from '@campus/domain/courses/course';
 import { useAppMutation } from '../data/app-context-hooks';
 import { registerCourse, swapRegistrations } from '../data/registrations/registration-mutations';
 import { useFormatters } from '../i18n/i18n-provider';
-import { useConflictDialog } from '../ui/conflict-dialog';
 import { showToast } from '../ui/toast';
 import { useUiServices } from '../ui/ui-context';
+import { useConflictDialog } from './conflict-dialog';
 
 /** Returns a function that registers a course, asks about a conflict, and offers to undo. */
 export function useAddCourse(): (course: Course) => void {

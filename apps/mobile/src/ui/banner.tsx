@@ -1,13 +1,21 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from './button';
+import { Button, type ButtonVariant } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { getTintTextColor, useTheme, type Tone } from './theme';
 import { RADII, SPACING } from './tokens';
 import { useIsNarrow } from './use-is-narrow';
+
+const ACTION_VARIANTS: Record<Tone, ButtonVariant> = {
+  neutral: 'plain',
+  accent: 'surface',
+  success: 'surface',
+  warning: 'surface',
+  danger: 'dangerSurface',
+};
 
 type BannerProps = { tone?: Tone; icon: IconComponent; title: string; message?: string } & (
   | { action?: { label: string; onPress: () => void }; onPress?: undefined }
@@ -24,7 +32,7 @@ export function Banner({ tone = 'neutral', icon, title, message, action, onPress
     <Button
       {...action}
       size="small"
-      variant={tone === 'neutral' ? 'plain' : tone === 'danger' ? 'dangerSurface' : 'surface'}
+      variant={ACTION_VARIANTS[tone]}
       style={isNarrow && styles.stackedAction}
     />
   );

@@ -10,11 +10,11 @@ type SectionHeaderProps = { title: string; detail?: string; color?: ColorName };
 export function SectionHeader({ title, detail, color = 'textSecondary' }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="secondary" weight="bold" color={color} style={styles.title}>
+      <Text role="heading" variant="secondary" weight="bold" color={color} style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="secondary" weight="semibold" color={color} style={styles.title}>
+        <Text variant="secondary" weight="semibold" color={color} style={styles.text}>
           {detail}
         </Text>
       )}
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: 6,
   },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   footnote: { paddingHorizontal: SPACING.xs, paddingTop: 6 },
 });

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../data/device-hooks';
 import { Banner } from '../../ui/banner';
 
-export function openLinkScreen(): void {
+function openLinkScreen(): void {
   router.navigate('/lms-link');
 }
 

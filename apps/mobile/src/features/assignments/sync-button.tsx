@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import LinkIcon from 'lucide-react-native/icons/link';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../data/device-hooks';
 import { Button } from '../../ui/button';
-import { openLinkScreen } from './sync-banner';
 import type { DeadlineSync } from './use-deadline-sync';
 
 /** Offers a guest the link screen, and a linked student the equivalent of pull to refresh. */
@@ -19,7 +19,7 @@ export function SyncButton({ sync: { link, isSyncing, startSync } }: { sync: Dea
         size="medium"
         icon={LinkIcon}
         label={t('assignments.sync.link')}
-        onPress={openLinkScreen}
+        onPress={() => router.navigate('/lms-link')}
       />
     );
   }

@@ -11,7 +11,7 @@ import {
   registerCourse,
   type RegisterRequest,
 } from '../../../data/registrations/registration-mutations';
-import { useConflictDialog } from '../../../ui/conflict-dialog';
+import { useConflictDialog } from '../../../shared/conflict-dialog';
 import { EditorScreen } from '../../../ui/editor-screen';
 import {
   createCourseSchema,

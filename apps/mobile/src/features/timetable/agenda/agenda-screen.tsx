@@ -27,7 +27,7 @@ function hasItems({ entries, closingTerms }: AgendaDay): boolean {
   return entries.length > 0 || closingTerms.length > 0;
 }
 
-function isException({ academicDay }: AgendaDay): boolean {
+function isIrregularDay({ academicDay }: AgendaDay): boolean {
   return academicDay.kind === 'no_class' || academicDay.kind === 'substitute';
 }
 
@@ -78,7 +78,7 @@ function AgendaDays({ startDate, assignments }: AgendaDaysProps) {
     <>
       {days.some(hasItems) ? (
         days
-          .filter((day, index) => index === 0 || hasItems(day) || isException(day))
+          .filter((day, index) => index === 0 || hasItems(day) || isIrregularDay(day))
           .map((day) => (
             <AgendaDaySection
               key={day.academicDay.date}

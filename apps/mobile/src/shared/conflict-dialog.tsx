@@ -4,13 +4,13 @@ import { getSchedules } from '@campus/domain/courses/registration';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../i18n/i18n-provider';
-import { Badge } from './badge';
-import { useConfirm } from './confirm';
-import { HueBar } from './hue-bar';
-import { ListGroup } from './list-group';
-import { Text } from './text';
-import type { Tint } from './theme';
-import { SPACING } from './tokens';
+import { Badge } from '../ui/badge';
+import { useConfirm } from '../ui/confirm';
+import { HueBar } from '../ui/hue-bar';
+import { ListGroup } from '../ui/list-group';
+import { Text } from '../ui/text';
+import type { Tint } from '../ui/theme';
+import { SPACING } from '../ui/tokens';
 
 /** Resolves to true when the student chooses to replace every course in `conflicts`. */
 type ConfirmReplace = (course: Course, conflicts: Conflict[]) => Promise<boolean>;
