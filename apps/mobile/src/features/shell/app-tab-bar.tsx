@@ -1,3 +1,4 @@
+import { isAssignmentOpen } from '@campus/domain/assignments/deadline';
 import { addDays, toInstant } from '@campus/domain/time';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import BusFrontIcon from 'lucide-react-native/icons/bus-front';
@@ -23,9 +24,9 @@ export const TAB_DEFINITIONS = [
 function useUrgentAssignmentCount(): number {
   const { data: assignments = [] } = useAssignmentsQuery();
   const endOfToday = toInstant(addDays(useToday(), 1));
-  return assignments.filter(
-    ({ completedAt, dueAt }) => completedAt === null && dueAt !== null && dueAt < endOfToday,
-  ).length;
+  return assignments
+    .filter(isAssignmentOpen)
+    .filter(({ dueAt }) => dueAt !== null && dueAt < endOfToday).length;
 }
 
 export function AppTabBar({ state, navigateToTab }: BottomTabBarProps) {

@@ -16,7 +16,7 @@ it('counts overdue and due-today assignments on the Deadlines tab', async () => 
   });
 
   expect(
-    await screen.findByRole('tab', { name: '2 Deadlines overdue or due today' }),
+    await screen.findByRole('tab', { name: 'Deadlines, 2 overdue or due today' }),
   ).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ export const appText = defineText({
       food: 'Food',
       more: 'More',
     },
-    urgentDeadlines: '{{count}} Deadlines overdue or due today',
+    urgentDeadlines: 'Deadlines, {{count}} overdue or due today',
     unknownRouteTitle: 'This page doesn’t exist',
     unknownRouteHint: 'The link may be out of date.',
     openTimetable: 'Open the timetable',
@@ -21,7 +21,7 @@ export const appText = defineText({
   },
   ja: {
     tabs: { timetable: '時間割', deadlines: '課題', bus: 'バス', food: 'ごはん', more: 'その他' },
-    urgentDeadlines: '期限切れと今日まで: {{count}} 課題',
+    urgentDeadlines: '課題、期限切れと今日締め切りが{{count}}件',
     unknownRouteTitle: 'ページが見つかりません',
     unknownRouteHint: 'リンクが古いのかもしれません。',
     openTimetable: '時間割を開く',
