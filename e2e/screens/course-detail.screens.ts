@@ -89,6 +89,15 @@ export const states: ScreenStates = {
   }),
   'hue-picker': { ...registered, steps: ({ tap }) => tap('色を変える', 'Change color') },
   'memo-editor': { ...registered, steps: ({ tap }) => tap('教科書は第2版', '教科書は第2版') },
+  'memo-too-long': {
+    ...noRoom,
+    steps: async ({ page, tap, selectText }) => {
+      await tap('メモを書く', 'Add a memo');
+      await page
+        .getByRole('textbox', { name: selectText('メモ', 'Memo') })
+        .fill('期末試験は持ち込み不可。'.repeat(170));
+    },
+  },
   loading: { ...notRegistered, statementFault: { pattern: COURSE_QUERY, fault: 'hang' } },
   failed: {
     ...notRegistered,

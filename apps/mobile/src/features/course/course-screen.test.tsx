@@ -69,6 +69,43 @@ describe('a registered course', () => {
     expect(screen.getByDisplayValue('Bring a calculator')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a memo whose save failed', async () => {
+    const { services, context, user } = await renderCourse();
+    await user.press(await findButton('Add a memo'));
+    await user.paste(screen.getByPlaceholderText(/^Textbook/), 'Bring a calculator');
+    await waitForDerivedState(context);
+    services.sql.failStatementAt(1);
+    await user.press(await findButton('Save'));
+    await screen.findAllByText(/^Couldn’t save/);
+    await user.press(await findButton('Close'));
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  describe('with a memo of 2001 characters', () => {
+    const longMemo = 'a'.repeat(2001);
+
+    async function dismissLongMemo() {
+      const { user } = await renderCourse({ memo: 'Bring a calculator' });
+      await user.press(await findButton('Bring a calculator'));
+      await user.paste(screen.getByPlaceholderText(/^Textbook/), longMemo);
+      await user.press(await findButton('Close'));
+      return user;
+    }
+
+    it('returns to the draft when the discard prompt is canceled', async () => {
+      const user = await dismissLongMemo();
+      await user.press(await findButton('Keep editing'));
+      expect(await screen.findByDisplayValue(longMemo)).toBeOnTheScreen();
+    });
+
+    it('edits the stored memo after the draft is discarded', async () => {
+      const user = await dismissLongMemo();
+      await user.press(await findButton('Discard'));
+      await user.press(await findButton('Bring a calculator'));
+      expect(await screen.findByDisplayValue('Bring a calculator')).toBeOnTheScreen();
+    });
+  });
+
   it('saves the selected hue', async () => {
     const { context, user } = await renderCourse();
     await user.press(await findButton('Change color'));
@@ -234,6 +271,34 @@ describe('reminder settings', () => {
     services.sql.failStatementAt(1);
     await user.press(offsetChip);
     await screen.findByText(/^Couldn’t save/);
+    expect(await screen.findByText('0 / 5')).toBeOnTheScreen();
+  });
+
+  it('saves both offsets when the second is pressed before the first is stored', async () => {
+    const { context, user } = await renderReminders(createTestServices());
+    await screen.findByText('0 / 5');
+    // An open transaction holds the only connection, so both saves wait for its commit.
+    const transaction = await context.personalDatabase.startTransaction().execute();
+    await user.press(screen.getByRole('checkbox', { name: '10 min before' }));
+    await user.press(screen.getByRole('checkbox', { name: '30 min before' }));
+    await transaction.commit().execute();
+    await waitFor(async () =>
+      expect(await listRegistrations(context.personalDatabase)).toMatchObject([
+        { reminderOffsets: [10, 30] },
+      ]),
+    );
+  });
+
+  it('deselects both offsets when two pending saves fail', async () => {
+    const { services, context, user } = await renderReminders(createTestServices());
+    await screen.findByText('0 / 5');
+    services.sql.setFault(({ statement }) =>
+      statement.startsWith('replace into "registrations"') ? new Error('disk is full') : null,
+    );
+    const transaction = await context.personalDatabase.startTransaction().execute();
+    await user.press(screen.getByRole('checkbox', { name: '10 min before' }));
+    await user.press(screen.getByRole('checkbox', { name: '30 min before' }));
+    await transaction.commit().execute();
     expect(await screen.findByText('0 / 5')).toBeOnTheScreen();
   });
 

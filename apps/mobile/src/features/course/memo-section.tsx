@@ -4,6 +4,7 @@ import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/button';
+import { FieldError } from '../../ui/field-error';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -37,14 +38,19 @@ export function MemoSection({ registration: { courseId, memo } }: { registration
         isOpen={draft.isOpen}
         onClose={draft.dismissDraft}
         title={t('common.memo')}
-        footer={<Button label={t('common.save')} onPress={() => draft.saveDraft()} />}
+        footer={
+          <>
+            {/* The footer stays visible when a long memo scrolls. */}
+            <FieldError message={draft.error} />
+            <Button label={t('common.save')} onPress={() => draft.saveDraft()} />
+          </>
+        }
       >
         <ListGroup>
           <TextField
             label={t('common.memo')}
             placeholder={t('course.memo.placeholder')}
             value={draft.text}
-            error={draft.error}
             autoFocus
             multiline
             onChangeText={draft.setText}

@@ -6,6 +6,7 @@ import {
   updateRegistration,
   type RegistrationUpdate,
 } from '../../data/registrations/registration-mutations';
+import { useConfirmDiscard } from '../../ui/use-confirm-discard';
 
 type TextDraft = {
   isOpen: boolean;
@@ -17,7 +18,10 @@ type TextDraft = {
   dismissDraft: () => void;
 };
 
-/** The state of a sheet that edits one text field. Dismissing saves, so no typed text is lost. */
+/**
+ * The state of a sheet that edits one text field. Dismissing saves the text. When the text exceeds
+ * `maxLength` or its save has failed, dismissing asks whether to discard it.
+ */
 export function useTextDraft(
   storedText: string,
   maxLength: number,
@@ -26,22 +30,24 @@ export function useTextDraft(
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState(storedText);
-  const { mutate, isError } = useAppMutation(updateRegistration);
+  const { mutate, isError, reset } = useAppMutation(updateRegistration);
+  const confirmDiscard = useConfirmDiscard();
+  const isTooLong = text.length > maxLength;
 
   function getError(): string | undefined {
-    if (text.length > maxLength) return t('common.tooLong', { maxLength: String(maxLength) });
+    if (isTooLong) return t('common.tooLong', { maxLength: String(maxLength) });
     return isError ? t('common.saveFailed') : undefined;
   }
   const error = getError();
 
   function openDraft() {
-    // After an error, the draft is the only copy of the typed text.
-    if (error === undefined) setText(storedText);
+    reset();
+    setText(storedText);
     setIsOpen(true);
   }
 
   function saveDraft(onSaved?: () => void) {
-    if (text.length > maxLength) return;
+    if (isTooLong) return;
     mutate(createUpdate(text.trim()), {
       onSuccess: () => {
         setIsOpen(false);
@@ -50,9 +56,16 @@ export function useTextDraft(
     });
   }
 
+  async function discardOrReopenDraft() {
+    setIsOpen(false);
+    const isDiscarded = await confirmDiscard();
+    if (!isDiscarded) setIsOpen(true);
+  }
+
   function dismissDraft() {
-    if (error !== undefined || text === storedText) setIsOpen(false);
-    else saveDraft();
+    if (text === storedText) setIsOpen(false);
+    else if (error === undefined) saveDraft();
+    else void discardOrReopenDraft();
   }
 
   return { isOpen, text, error, setText, openDraft, saveDraft, dismissDraft };

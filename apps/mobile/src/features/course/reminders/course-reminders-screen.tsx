@@ -39,15 +39,16 @@ function ReminderSettings({ registration }: { registration: Registration }) {
   const { t, formatCourseTitle, formatSchedules } = useFormatters();
   const { courseId, course, hue } = registration;
   // The stored offsets lag behind a save, so a quick second tap builds on this selection.
-  const [reminderOffsets, setReminderOffsets] = useState(registration.reminderOffsets);
+  const [selectedOffsets, setSelectedOffsets] = useState<ReminderOffset[] | null>(null);
+  const reminderOffsets = selectedOffsets ?? registration.reminderOffsets;
   const { mutate: saveOffsets } = useAppMutation(async (context, offsets: ReminderOffset[]) => {
     await updateRegistration(context, { courseId, changes: { reminderOffsets: offsets } });
     if (offsets.length > 0) await requestNotificationPermission(context);
   });
 
   function selectOffsets(offsets: ReminderOffset[]) {
-    setReminderOffsets(offsets);
-    saveOffsets(offsets, { onError: () => setReminderOffsets(reminderOffsets) });
+    setSelectedOffsets(offsets);
+    saveOffsets(offsets, { onError: () => setSelectedOffsets(null) });
   }
 
   return (
