@@ -35,12 +35,12 @@ export function useBackupFlow(): BackupFlow {
   const context = useAppContext();
   const { files, logger, device } = context.services;
   const [state, setState] = useState(IDLE);
-  const isRunning = useRef(false);
+  const isRunningRef = useRef(false);
 
   /** Runs one step at a time. A failure is shown in a toast, which outlives the screen. */
   function runStep(failureMessage: string, step: () => Promise<BackupFlowState>): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     void step()
       .catch((error: unknown) => {
         logger.logError(`Backup step failed: ${getErrorMessage(error)}`);
@@ -48,7 +48,7 @@ export function useBackupFlow(): BackupFlow {
         return IDLE;
       })
       .then((nextState) => {
-        isRunning.current = false;
+        isRunningRef.current = false;
         setState(nextState);
       });
   }

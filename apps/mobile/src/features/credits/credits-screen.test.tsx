@@ -27,7 +27,7 @@ it('says how many courses have unknown credits', async () => {
 
 it('lists only the courses of the selected term', async () => {
   const { user } = await renderApp({ path: '/credits', registrations });
-  await user.press(await screen.findByRole('checkbox', { name: '3 (Fall B credits)' }));
+  await user.press(await screen.findByRole('checkbox', { name: '3.0 (Fall B credits)' }));
   expect(screen.getByText('Algebra')).toBeOnTheScreen();
   expect(screen.queryByText('Information Theory')).toBeNull();
 });

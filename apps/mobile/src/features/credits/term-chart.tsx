@@ -1,5 +1,9 @@
 import { isModule, TERMS, type Term } from '@campus/domain/calendar/term';
-import { sumTermCredits, type CreditTotal } from '@campus/domain/courses/credit-totals';
+import {
+  formatCreditNumber,
+  sumTermCredits,
+  type CreditTotal,
+} from '@campus/domain/courses/credit-totals';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/i18n-provider';
@@ -57,23 +61,24 @@ function TermBar({ term, total, height, isSelected, onPress }: TermBarProps) {
   const styles = useStyles();
   const { tints } = useTheme();
   const { t, formatTerm } = useFormatters();
+  const credits = formatCreditNumber(total.credits);
 
   return (
     <Pressable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={t('credits.barLabel', { credits: String(total.credits), term: formatTerm(term) })}
+      aria-label={t('credits.barLabel', { credits, term: formatTerm(term) })}
       onPress={onPress}
       style={[styles.column, isSelected && styles.selectedColumn]}
     >
       <Text
-        variant="label"
+        variant="secondary"
         weight="heavy"
         color={total.credits > 0 ? 'text' : 'textSecondary'}
         maxScale={MAX_TEXT_SCALE}
         isTabular
       >
-        {total.credits}
+        {credits}
       </Text>
       <View style={[styles.bar, total.credits === 0 && styles.emptyBar, { height }]}>
         {total.registrations.map(({ courseId, course, hue }) =>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useNow } from '../../data/device-hooks';
 import type { CourseExam } from '../../data/exams/add-exams';
+import { toggleValue } from '../../shared/toggle-value';
 
 export type ExamSelection = {
   selectableCount: number;
@@ -29,10 +30,7 @@ export function useExamSelection(listings: readonly ExamListing[]): ExamSelectio
     selectedExams,
     isAllSelected,
     isSelected: (id) => selectedIds.includes(id),
-    toggleExam: (id) =>
-      setSelectedIds((ids) =>
-        ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id],
-      ),
+    toggleExam: (id) => setSelectedIds((ids) => toggleValue(ids, id)),
     toggleAll: () => setSelectedIds(isAllSelected ? [] : selectableExams.map(({ id }) => id)),
     clearSelection: () => setSelectedIds([]),
   };

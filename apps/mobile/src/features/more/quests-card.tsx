@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useQuestProgressQuery } from '../../data/quests/quest-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
-import { Icon } from '../../ui/icon';
 import { PointsCard } from '../../shared/points-card';
+import { Icon } from '../../ui/icon';
 import { Pressable } from '../../ui/pressable';
 import { QueryState } from '../../ui/query-state';
 import { Skeleton } from '../../ui/skeleton';

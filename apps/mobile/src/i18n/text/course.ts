@@ -76,7 +76,6 @@ export const courseText = defineText({
       increaseLimit: 'Raise the absence limit',
       noDatesTitle: 'No weekly class dates',
       noDatesHint: 'Set a day and period to track attendance.',
-      setSlots: 'Set day and period',
     },
     reminders: {
       beforeEachClass: 'Before each class',
@@ -109,6 +108,7 @@ export const courseText = defineText({
       invalidCredits: 'Enter a number from 0 to {{maxCredits}}',
       termRequired: 'Choose at least one term',
       numberedSchedule: 'Schedule {{scheduleNumber}}',
+      setSlots: 'Set day and period',
       addSchedule: 'Add slots for other terms',
       removeSchedule: 'Remove this schedule',
       takenHint: 'A dot marks a slot that another course uses.',
@@ -191,7 +191,6 @@ export const courseText = defineText({
       increaseLimit: '欠席の上限を増やす',
       noDatesTitle: '毎週の授業日がありません',
       noDatesHint: '曜時限を設定して記録する',
-      setSlots: '曜時限を設定',
     },
     reminders: {
       beforeEachClass: '毎回の授業の前に',
@@ -224,6 +223,7 @@ export const courseText = defineText({
       invalidCredits: '0〜{{maxCredits}}の数字で入力してください',
       termRequired: '学期を選んでください',
       numberedSchedule: '学期・曜時限 {{scheduleNumber}}',
+      setSlots: '曜時限を設定',
       addSchedule: '別の学期の曜時限を追加',
       removeSchedule: 'この曜時限を削除',
       takenHint: '点のあるコマには、ほかの授業があります。',

@@ -77,7 +77,7 @@ export function ScheduleFields({ control, course, tint, isManual }: ScheduleFiel
       <Button
         variant="tinted"
         icon={PlusIcon}
-        label={t(fields.length > 0 ? 'course.editor.addSchedule' : 'course.attendance.setSlots')}
+        label={t(fields.length > 0 ? 'course.editor.addSchedule' : 'course.editor.setSlots')}
         onPress={() => append({ terms: [], slots: [], nonWeeklyLabels: [] })}
       />
     </>

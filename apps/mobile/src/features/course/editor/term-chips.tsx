@@ -2,6 +2,7 @@ import type { Term } from '@campus/domain/calendar/term';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/i18n-provider';
+import { toggleValue } from '../../../shared/toggle-value';
 import { Chip, ChipWrap } from '../../../ui/chip';
 import { FieldError } from '../../../ui/field-error';
 import { SPACING } from '../../../ui/tokens';
@@ -17,10 +18,6 @@ type TermChipsProps = { value: Term[]; error?: string; onChange: (terms: Term[])
 export function TermChips({ value, error, onChange }: TermChipsProps) {
   const { formatTerm } = useFormatters();
 
-  function toggleTerm(term: Term) {
-    onChange(value.includes(term) ? value.filter((other) => other !== term) : [...value, term]);
-  }
-
   return (
     <View style={styles.rows}>
       {TERM_ROWS.map((terms) => (
@@ -31,7 +28,7 @@ export function TermChips({ value, error, onChange }: TermChipsProps) {
                 label={formatTerm(term)}
                 isSelected={value.includes(term)}
                 isOnCard
-                onPress={() => toggleTerm(term)}
+                onPress={() => onChange(toggleValue(value, term))}
               />
             </View>
           ))}
