@@ -1,8 +1,9 @@
 import { buildAssignment } from '@campus/domain/test/builders';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderApp } from './render-app';
+import { getAppContext } from '../src/data/app-context';
+import { launchApp, renderApp, waitForDerivedState } from './render-app';
 import { createTestServices } from './test-services';
 
 async function launchFromNotification() {
@@ -54,4 +55,51 @@ it('shows the timetable while cache.db fails to open', async () => {
   await renderApp({ services });
 
   expect(await screen.findByRole('tab', { name: 'Timetable', selected: true })).toBeVisible();
+});
+
+describe('a first launch offline', () => {
+  async function continueAsGuestOffline() {
+    const services = createTestServices();
+    services.network.setOnline(false);
+    await launchApp(services);
+    await userEvent.press(await screen.findByRole('button', { name: 'Continue as guest' }));
+    await screen.findByRole('tab', { name: 'Timetable', selected: true });
+    return services;
+  }
+
+  it('shows the current term from the bundled calendar', async () => {
+    await continueAsGuestOffline();
+
+    expect(screen.getByRole('button', { name: /Fall C/ })).toBeVisible();
+  });
+
+  it('logs no error', async () => {
+    const services = await continueAsGuestOffline();
+
+    await waitForDerivedState(await getAppContext(services));
+
+    expect(services.logger.messages).toEqual([]);
+  });
+});
+
+it('shows the timetable while the calendar request has no response', async () => {
+  const services = createTestServices();
+  const fetchCalendar = jest.spyOn(services.sharedData, 'fetchCalendar');
+  fetchCalendar.mockReturnValue(new Promise(() => {}));
+
+  await renderApp({ services });
+
+  await waitFor(() => expect(fetchCalendar).toHaveBeenCalled());
+  expect(screen.getByRole('button', { name: 'Tuesday, Period 3, empty' })).toBeVisible();
+});
+
+it('logs a refused request for bus departures', async () => {
+  const services = createTestServices();
+  services.bus.setFailure({ kind: 'http_status', status: 403 });
+
+  await renderApp({ services, path: '/bus' });
+
+  await waitFor(() =>
+    expect(services.logger.messages).toContain('Query realtime/departures failed: HTTP 403'),
+  );
 });
