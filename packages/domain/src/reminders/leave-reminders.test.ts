@@ -24,26 +24,42 @@ const stopGroups = new Map(
 );
 const course = buildCourse({ room: '3A202', schedules: [buildSchedule(['fall_C'], { 2: [2] })] });
 
-/** Plans with 60 assignment reminders, which fill every slot, all at `otherFireAt`. */
-function listLeaveTimes(otherFireAt: Instant): string[] {
-  const dueAt = otherFireAt + 5 * 60_000;
+/** Returns 60 assignments whose reminders fill every slot, all at `fireAt`. */
+function buildFullAssignmentSet(fireAt: Instant) {
+  const dueAt = fireAt + 5 * 60_000;
+  return Array.from({ length: 60 }, () => buildAssignment({ dueAt, reminderOffsets: [5] }));
+}
+
+function listLeaveTimes({ now = toInstant('2027-01-26', '07:00'), assignments = [] }): string[] {
   const sources = {
     calendars: [buildCalendar()],
     registrations: [buildRegistration({ course })],
     events: [],
-    assignments: Array.from({ length: 60 }, () => buildAssignment({ dueAt, reminderOffsets: [5] })),
+    assignments,
     settings: { ...DEFAULT_SETTINGS, isCalendarNoticeEnabled: false },
     commute: { index, stopGroups, buildings: [BUILDING_3A], homeStopName: 'A', trips: [] },
   };
-  return planReminders(sources, toInstant('2027-01-26', '07:00'))
+  return planReminders(sources, now)
     .filter(({ kind }) => kind === 'leave')
     .map(({ fireAt }) => toIsoString(fireAt));
 }
 
 it('keeps a leave reminder that fires just before a full set of other reminders', () => {
-  expect(listLeaveTimes(toInstant('2027-01-26', '09:41'))).toEqual(['2027-01-26T09:40:00+09:00']);
+  const assignments = buildFullAssignmentSet(toInstant('2027-01-26', '09:41'));
+  expect(listLeaveTimes({ assignments })).toEqual(['2027-01-26T09:40:00+09:00']);
 });
 
 it('omits a leave reminder that fires just after a full set of other reminders', () => {
-  expect(listLeaveTimes(toInstant('2027-01-26', '09:39'))).toEqual([]);
+  const assignments = buildFullAssignmentSet(toInstant('2027-01-26', '09:39'));
+  expect(listLeaveTimes({ assignments })).toEqual([]);
+});
+
+it('plans the leave reminder of a class that starts in exactly 7 days', () => {
+  expect(listLeaveTimes({ now: toInstant('2027-01-26', '10:10') })).toEqual([
+    '2027-02-02T09:40:00+09:00',
+  ]);
+});
+
+it('omits the leave reminder of a class that starts in over 7 days', () => {
+  expect(listLeaveTimes({ now: toInstant('2027-01-26', '10:09') })).toEqual([]);
 });
