@@ -3,7 +3,7 @@ import reactConfig from 'eslint-config-expo/flat/utils/react.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/index.tsx', 'dev/src/**/*.{ts,tsx}'];
 const HERMES_FILES = [
   'apps/mobile/{index.tsx,phone-services.ts,os-services*.ts}',
