@@ -20,16 +20,12 @@ import { useBusFormatters } from './bus-formatters';
 type AlertProps = { index: ScheduleIndex; alert: BusAlert };
 
 function AlertScope({ index, alert }: AlertProps) {
-  const { t, formatName, formatDateTime } = useBusFormatters();
-  const start = alert.activeFrom && formatDateTime(Date.parse(alert.activeFrom));
-  const end = alert.activeTo && formatDateTime(Date.parse(alert.activeTo));
-  const openPeriod = start ? t('bus.alert.from', { start }) : end && t('bus.alert.until', { end });
-  const period = start && end ? t('bus.alert.range', { start, end }) : openPeriod;
-
+  const { t, formatName, formatAlertPeriod, joinParts } = useBusFormatters();
+  const period = formatAlertPeriod(alert);
   const routes = alert.routeIds.flatMap((routeId) => index.routesById.get(routeId) ?? []);
   const stops = alert.stopIds.flatMap((stopId) => index.stopsById.get(stopId) ?? []);
-  const routeNames = routes.map(formatName).join(t('format.separator'));
-  const stopNames = [...new Set(stops.map(formatName))].join(t('format.separator'));
+  const routeNames = joinParts(routes.map(formatName));
+  const stopNames = joinParts([...new Set(stops.map(formatName))]);
 
   return (
     <ListGroup>

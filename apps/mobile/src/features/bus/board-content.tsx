@@ -1,10 +1,7 @@
 import type { Board } from '@campus/domain/bus/board';
 import type { ScheduleIndex } from '@campus/domain/bus/schedule-index';
-import { router } from 'expo-router';
-import BusFrontIcon from 'lucide-react-native/icons/bus-front';
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import MoonIcon from 'lucide-react-native/icons/moon';
-import SearchIcon from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 
 import { Banner } from '../../ui/banner';
@@ -14,25 +11,10 @@ import { AlertBanner } from './alert-banner';
 import { useBusFormatters } from './bus-formatters';
 import { DirectionCard } from './direction-card';
 import { HomeStopPrompt } from './home-stop-prompt';
+import { NoDeparturesState } from './no-departures-state';
 import type { RealtimeStatus } from './realtime-status';
 
 type BoardContentProps = { index: ScheduleIndex; board: Board; status: RealtimeStatus };
-
-export function NoDepartures() {
-  const { t } = useBusFormatters();
-  return (
-    <EmptyState
-      icon={BusFrontIcon}
-      title={t('bus.noDepartures')}
-      hint={t('bus.noDeparturesHint')}
-      action={{
-        label: t('bus.findStop'),
-        icon: SearchIcon,
-        onPress: () => router.navigate('/bus-stops'),
-      }}
-    />
-  );
-}
 
 type ExpiredFeedNoticeProps = { feed: Board['expiredFeeds'][number]; hasDepartures: boolean };
 
@@ -60,7 +42,8 @@ export function BoardContent({ index, board, status }: BoardContentProps) {
       date: formatTimetableDate(feed.timetableDate),
     }),
   );
-  const footnotes = status.kind === 'schedule_only' ? [t('bus.scheduleOnly'), ...sources] : sources;
+  const isScheduleOnly = hasDepartures && status.kind === 'schedule_only';
+  const footnotes = isScheduleOnly ? [t('bus.scheduleOnly'), ...sources] : sources;
 
   return (
     <>
@@ -81,7 +64,7 @@ export function BoardContent({ index, board, status }: BoardContentProps) {
       {board.directions.map((direction) => (
         <DirectionCard key={direction.key} index={index} direction={direction} now={status.now} />
       ))}
-      {!hasDepartures && board.expiredFeeds.length === 0 && <NoDepartures />}
+      {!hasDepartures && board.expiredFeeds.length === 0 && <NoDeparturesState />}
       {hasDepartures && <HomeStopPrompt />}
       <View>
         {footnotes.map((footnote) => (

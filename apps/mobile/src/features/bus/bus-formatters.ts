@@ -1,5 +1,5 @@
 import { getDelayStatus } from '@campus/domain/bus/delay-status';
-import type { BusStopVisit } from '@campus/domain/bus/responses';
+import type { BusAlert, BusStopVisit } from '@campus/domain/bus/responses';
 import { selectText } from '@campus/domain/language';
 import { toLocalDate, type Instant } from '@campus/domain/time';
 
@@ -32,6 +32,15 @@ function createBusFormatters(formatters: Formatters) {
     return t(`bus.status.${delay.kind}`, { count: delay.delayMinutes });
   }
 
+  /** Returns null for an alert with neither a start nor an end. */
+  function formatAlertPeriod({ activeFrom, activeTo }: BusAlert): string | null {
+    const start = activeFrom && formatters.formatDateTime(Date.parse(activeFrom));
+    const end = activeTo && formatters.formatDateTime(Date.parse(activeTo));
+    if (start && end) return t('bus.alert.range', { start, end });
+    if (start) return t('bus.alert.from', { start });
+    return end ? t('bus.alert.until', { end }) : null;
+  }
+
   /** Formats `YYYY-MM` or `YYYY-MM-DD` with its year. */
   function formatTimetableDate(date: string): string {
     const [year = '', month, day] = date.split('-');
@@ -52,6 +61,7 @@ function createBusFormatters(formatters: Formatters) {
     formatName,
     formatDestination,
     formatStatus,
+    formatAlertPeriod,
     formatTimetableDate,
     formatUpdateTime,
   };

@@ -12,9 +12,10 @@ import { runLogged } from '../../jobs/run-logged';
 import { QueryState } from '../../ui/query-state';
 import { ListSkeleton } from '../../ui/skeleton';
 import { TabScreen } from '../../ui/tab-screen';
-import { NoDepartures } from './board-content';
+import { NoDeparturesState } from './no-departures-state';
 import { StopBoard } from './stop-board';
 
+/** Records a check whenever the tab comes into view, and when the date changes while it is. */
 function useRecordBusCheck(): void {
   const context = useAppContext();
   const isFocused = useIsFocused();
@@ -38,7 +39,7 @@ export function BusScreen() {
   return (
     <TabScreen title={t('bus.title')}>
       <QueryState query={scheduleQuery} skeleton={<ListSkeleton rowCount={4} />}>
-        {() => <NoDepartures />}
+        {() => <NoDeparturesState />}
       </QueryState>
     </TabScreen>
   );

@@ -72,6 +72,12 @@ describe('the board', () => {
     expect(await screen.findByText('This timetable has expired')).toBeVisible();
   });
 
+  it('does not claim to show scheduled times when the timetable has expired', async () => {
+    await renderBus(({ clock }) => clock.setNow(toInstant('2051-01-10', '09:00')));
+    await screen.findByText('This timetable has expired');
+    expect(screen.queryByText('Scheduled times')).toBeNull();
+  });
+
   it('does not suggest another stop when the timetable has expired', async () => {
     await renderBus(({ clock }) => clock.setNow(toInstant('2051-01-10', '09:00')));
     await screen.findByText('This timetable has expired');
@@ -112,7 +118,7 @@ describe('faults', () => {
     { kind: 'invalid_body', reason: 'not_json' },
   ] as const)('shows scheduled times after a $kind failure', async (failure) => {
     await renderBus(({ bus }) => bus.setFailure(failure));
-    await screen.findByText('Showing timetable times. They may be outdated.');
+    await screen.findByText('Showing scheduled times. They may be outdated.');
     expect(await findButton(/10:00.*Scheduled/)).toBeVisible();
   });
 

@@ -15,7 +15,10 @@ export type RealtimeStatus = {
 
 type FeedResource = RealtimeResource<{ feedTimestamp: string | null }>;
 
-function getKind({ connection, download }: FeedResource, now: Instant): RealtimeStatus['kind'] {
+function getStatusKind(
+  { connection, download }: FeedResource,
+  now: Instant,
+): RealtimeStatus['kind'] {
   if (connection !== 'ok') return connection;
   // An old cached download says nothing about the feed until the pending refresh ends.
   if (download === null || getFreshness(download.fetchedAt, now) === 'expired') return 'loading';
@@ -34,7 +37,7 @@ export function useRealtimeStatus(resource: FeedResource): RealtimeStatus {
   const feedTimestamp = download?.value.feedTimestamp ?? null;
   const feedTime = feedTimestamp === null ? null : Date.parse(feedTimestamp);
   return {
-    kind: getKind(resource, now),
+    kind: getStatusKind(resource, now),
     updatedAt: feedTime ?? download?.fetchedAt ?? null,
     hasDelays: feedTime !== null && getFreshness(feedTime, now) !== 'expired',
     now,

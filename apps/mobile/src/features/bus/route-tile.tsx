@@ -1,37 +1,13 @@
-import { findRouteRotation } from '@campus/domain/bus/route-rotation';
 import type { BusRoute } from '@campus/domain/bus/schedule';
 import type { ScheduleIndex } from '@campus/domain/bus/schedule-index';
-import { HUES, type Hue } from '@campus/domain/hue';
-import BusFrontIcon from 'lucide-react-native/icons/bus-front';
-import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
-import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 
-import type { IconComponent } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
-import { HUE_COLORS } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/text-scale';
+import { getRouteHue, getRouteIcon } from './route-appearance';
 
-const ROTATION_ICONS = { clockwise: RotateCwIcon, counterclockwise: RotateCcwIcon };
-
-function getColorDistance(first: string, second: string): number {
-  const readChannel = (color: string, offset: number) =>
-    parseInt(color.slice(offset, offset + 2), 16);
-  return Math.hypot(
-    ...[1, 3, 5].map((offset) => readChannel(first, offset) - readChannel(second, offset)),
-  );
-}
-
-/** Returns the hue nearest to the operator's colour, which itself may lack contrast. */
-export function getRouteHue({ color }: BusRoute): Hue {
-  if (color === null) return 'violet';
-  const getDistance = (hue: Hue) => getColorDistance(HUE_COLORS.light[hue].base, color);
-  return HUES.reduce((nearest, hue) => (getDistance(hue) < getDistance(nearest) ? hue : nearest));
-}
-
-export function getRouteIcon(index: ScheduleIndex, route: BusRoute): IconComponent {
-  const rotation = findRouteRotation(index, route.id);
-  return rotation === null ? BusFrontIcon : ROTATION_ICONS[rotation];
-}
-
+/** Renders nothing at large text sizes, where the route's name needs the width. */
 export function RouteTile({ index, route }: { index: ScheduleIndex; route: BusRoute }) {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return <IconTile icon={getRouteIcon(index, route)} tint={getRouteHue(route)} size={40} isSolid />;
 }

@@ -34,10 +34,12 @@ export function StopBoard({ schedule, stop }: { schedule: LoadedBusSchedule; sto
     alerts: alerts.download?.value ?? [],
     now: status.now,
   });
+  const hasDepartures = board.directions.length > 0;
 
   function getSubtitle(): string {
-    if (status.updatedAt === null || status.kind === 'schedule_only')
+    if (status.updatedAt === null || status.kind === 'schedule_only') {
       return t('bus.timetableTimes');
+    }
     const time = formatUpdateTime(status.updatedAt, status.now);
     return t(status.kind === 'live' ? 'bus.updatedAt' : 'bus.lastUpdatedAt', { time });
   }
@@ -49,8 +51,8 @@ export function StopBoard({ schedule, stop }: { schedule: LoadedBusSchedule; sto
   return (
     <TabScreen
       title={t('bus.title')}
-      subtitle={getSubtitle()}
-      subtitleIcon={status.kind === 'live' && <View style={styles.liveDot} />}
+      subtitle={hasDepartures ? getSubtitle() : undefined}
+      subtitleIcon={hasDepartures && status.kind === 'live' && <View style={styles.liveDot} />}
       actions={
         <>
           <NearestStopButton stopGroups={schedule.stopGroups} />

@@ -20,7 +20,7 @@ import { Section, SectionHeader } from '../../ui/section';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useBusFormatters } from './bus-formatters';
 import { HomeStopCard } from './home-stop-card';
-import { getRouteIcon } from './route-tile';
+import { getRouteIcon } from './route-appearance';
 import { HomeStopRow, StopRow } from './stop-row';
 
 type StopListProps = {

@@ -49,9 +49,10 @@ export function StopRow({ stop, isFavorite, onSelect }: StopRowProps & { isFavor
 }
 
 export function HomeStopRow({ stop, isHome, onSelect }: StopRowProps & { isHome: boolean }) {
+  const titles = useStopTitles(stop);
   return (
     <ListRow
-      {...useStopTitles(stop)}
+      {...titles}
       role="radio"
       isChecked={isHome}
       hasChevron={false}

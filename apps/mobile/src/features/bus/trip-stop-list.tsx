@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/tokens';
 import { useBusFormatters } from './bus-formatters';
-import { getRouteHue } from './route-tile';
+import { getRouteHue } from './route-appearance';
 import { TimelineRow } from './timeline-row';
 
 type TripStopListProps = { timeline: TripTimeline; boardingIndex: number; now: Instant };

@@ -20,7 +20,7 @@ type TripSummaryProps = {
 };
 
 export function TripSummary({ index, timeline, boardingIndex, now }: TripSummaryProps) {
-  const { t, formatName, formatDestination } = useBusFormatters();
+  const { t, formatName, formatDestination, joinParts } = useBusFormatters();
   const { route, stops, passedStopCount } = timeline;
   const boarding = stops[boardingIndex];
   if (!boarding) return null;
@@ -28,9 +28,7 @@ export function TripSummary({ index, timeline, boardingIndex, now }: TripSummary
   const { stop, stopTime, visit } = boarding;
   const remainingStopCount = boardingIndex + 1 - passedStopCount;
   const isApproaching = visit.status === 'live' && passedStopCount > 0 && remainingStopCount > 0;
-  const captions = isApproaching
-    ? [formatName(stop), t('bus.trip.stopsAway', { count: remainingStopCount })]
-    : [formatName(stop)];
+  const distanceText = isApproaching && t('bus.trip.stopsAway', { count: remainingStopCount });
 
   return (
     <ListGroup>
@@ -42,7 +40,7 @@ export function TripSummary({ index, timeline, boardingIndex, now }: TripSummary
       />
       <View style={styles.departure}>
         <Text variant="secondary" weight="semibold" color="textSecondary">
-          {captions.join(t('format.separator'))}
+          {joinParts([formatName(stop), distanceText])}
         </Text>
         <View style={styles.times}>
           <VisitSummary visit={visit} now={now} />

@@ -30,7 +30,7 @@ async function openImport(path: string) {
     services.files.queuePickedFile('file', bytes);
     await pressButton(buttonName);
   }
-  return { user, context, pressButton, chooseFile };
+  return { user, context, services, pressButton, chooseFile };
 }
 
 async function waitForRegisteredCodes(context: AppContext, expected: string[]): Promise<void> {
@@ -99,6 +99,16 @@ describe('course import', () => {
     await chooseFile('EB00001\nGB40601', 'Add another module’s file');
 
     expect(await screen.findByText('2 course codes found')).toBeVisible();
+  });
+
+  it('opens no second file picker while one is open', async () => {
+    const { pressButton, services } = await openImport('/import-courses');
+    const pickFile = jest.spyOn(services.files, 'pickFile').mockReturnValue(new Promise(() => {}));
+    await pressButton('Choose file');
+
+    await pressButton('Choose file');
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
   });
 
   it('previews pasted codes', async () => {

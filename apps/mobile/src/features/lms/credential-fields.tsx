@@ -60,6 +60,7 @@ export function PasswordField({ control, isEditable, onSubmit }: FieldProps) {
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
+      keyboardType="ascii-capable"
       returnKeyType="go"
       onSubmitEditing={onSubmit}
       trailing={

@@ -4,7 +4,7 @@ import type { LmsOutcome } from '../../jobs/lms-sync/lms-queue';
 export type LmsProblem =
   Exclude<LmsOutcome['kind'], 'listed' | 'skipped'> | 'unreachable' | 'unreadable';
 
-export function getProblem(outcome: LmsOutcome | undefined): LmsProblem | null {
+export function getLmsProblem(outcome: LmsOutcome | undefined): LmsProblem | null {
   if (outcome === undefined || outcome.kind === 'listed' || outcome.kind === 'skipped') return null;
   if (outcome.kind !== 'error') return outcome.kind;
   return outcome.reason === 'network' || outcome.reason === 'timeout'

@@ -7,7 +7,7 @@ import { linkLmsAccount, type LinkRequest } from '../../jobs/lms-sync/link-accou
 import type { LmsOutcome } from '../../jobs/lms-sync/lms-queue';
 import { goBack } from '../../ui/go-back';
 import { showToast } from '../../ui/toast';
-import { getProblem, type LmsProblem } from './lms-problem';
+import { getLmsProblem, type LmsProblem } from './lms-problem';
 import { useConsentPrompt } from './use-consent-prompt';
 
 export type LinkAccountAction = {
@@ -53,6 +53,6 @@ export function useLinkAccount(): LinkAccountAction {
   return {
     submit: (credentials) => sendRequest({ credentials, isConsentGranted: false }),
     isPending: mutation.isPending,
-    problem: getProblem(mutation.data),
+    problem: getLmsProblem(mutation.data),
   };
 }

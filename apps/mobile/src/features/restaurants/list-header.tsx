@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { useIsLargeText } from '../../ui/text-scale';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import type { RestaurantSearch } from './use-restaurant-search';
 
 type ListHeaderProps = {
@@ -22,7 +22,7 @@ function getTitleKey({ filters, lunchBreak }: RestaurantSearch) {
 
 export function ListHeader({ search, toggle }: ListHeaderProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const [firstListing] = search.listings;
   const isSortedByDistance = firstListing !== undefined && firstListing.travelMinutes !== null;
 
@@ -40,7 +40,7 @@ export function ListHeader({ search, toggle }: ListHeaderProps) {
           ? t(getTitleKey(search), { count: search.listings.length })
           : t('restaurants.title')}
       </Text>
-      {isSortedByDistance && !isLargeText && (
+      {isSortedByDistance && !isNarrow && (
         <Text variant="secondary" color="textSecondary">
           {t('restaurants.nearestFirst')}
         </Text>

@@ -1,5 +1,4 @@
 import { getCoursePath } from '@campus/domain/item-paths';
-import { selectText } from '@campus/domain/language';
 import { MIN_MEAL_MINUTES, type LunchBreakResult } from '@campus/domain/restaurants/lunch-break';
 import { router } from 'expo-router';
 import InfoIcon from 'lucide-react-native/icons/info';
@@ -10,7 +9,7 @@ import { Banner } from '../../ui/banner';
 
 /** Names the break that the lunch filter uses, or the reason why it cannot apply. */
 export function LunchBanner({ lunchBreak }: { lunchBreak: LunchBreakResult }) {
-  const { t, language, formatTimeRange } = useFormatters();
+  const { t, formatCourseTitle, formatTimeRange } = useFormatters();
   const unavailableProps = {
     tone: 'warning',
     icon: InfoIcon,
@@ -39,7 +38,7 @@ export function LunchBanner({ lunchBreak }: { lunchBreak: LunchBreakResult }) {
       return <Banner {...unavailableProps} message={t('restaurants.lunch.ended')} />;
     case 'unknown_room': {
       const { room, registration } = lunchBreak.occurrence;
-      const course = selectText(language, registration.course.title, registration.course.titleEn);
+      const course = formatCourseTitle(registration.course);
       return (
         <Banner
           {...unavailableProps}

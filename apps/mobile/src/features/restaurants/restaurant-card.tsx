@@ -27,7 +27,7 @@ export function RestaurantCard({ listing, onClose }: RestaurantCardProps) {
   const { restaurant, status, travelMinutes, mealMinutes } = listing;
   const { device } = useServices();
   const formatters = useFormatters();
-  const { t, language } = formatters;
+  const { t, language, joinParts } = formatters;
   const { travelMode } = useSettings();
   const now = useNow();
   const isLargeText = useIsLargeText();
@@ -42,10 +42,8 @@ export function RestaurantCard({ listing, onClose }: RestaurantCardProps) {
   });
 
   const note = selectText(language, restaurant.note, restaurant.noteEn);
-  const travelTexts =
-    travelMinutes === null
-      ? []
-      : [t(`restaurants.travel.${travelMode}`, { minutes: travelMinutes })];
+  const travelText =
+    travelMinutes !== null && t(`restaurants.travel.${travelMode}`, { minutes: travelMinutes });
 
   return (
     <BottomSheetScrollView contentContainerStyle={styles.content}>
@@ -56,7 +54,7 @@ export function RestaurantCard({ listing, onClose }: RestaurantCardProps) {
             {selectText(language, restaurant.name, restaurant.nameEn)}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {[formatCategory(formatters, restaurant), ...travelTexts].join(t('format.separator'))}
+            {joinParts([formatCategory(formatters, restaurant), travelText])}
           </Text>
         </View>
         <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />

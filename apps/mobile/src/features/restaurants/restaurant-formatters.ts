@@ -27,8 +27,11 @@ export function formatPriceBand(priceBand: number): string {
 }
 
 /** `Ramen · ¥`. */
-export function formatCategory({ t }: Formatters, { cuisine, priceBand }: Restaurant): string {
-  return t(`restaurants.cuisine.${cuisine}`) + t('format.separator') + formatPriceBand(priceBand);
+export function formatCategory(
+  { t, joinParts }: Formatters,
+  { cuisine, priceBand }: Restaurant,
+): string {
+  return joinParts([t(`restaurants.cuisine.${cuisine}`), formatPriceBand(priceBand)]);
 }
 
 function formatUpcomingTime(formatters: Formatters, instant: Instant, now: Instant): string {
@@ -80,8 +83,9 @@ export function formatInterval(
   { t, formatLocalTime }: Formatters,
   interval: OpeningInterval,
 ): string {
-  if (interval.open === MIDNIGHT && interval.close === MIDNIGHT)
+  if (interval.open === MIDNIGHT && interval.close === MIDNIGHT) {
     return t('restaurants.hours.allDay');
+  }
   const open = formatLocalTime(interval.open);
   if (interval.close === MIDNIGHT) return `${open}–24:00`;
   const time = formatLocalTime(interval.close);

@@ -46,11 +46,9 @@ export function useRestaurantSearch(): RestaurantSearch {
 
   function findListing(restaurantId: string): RestaurantListing | null {
     const matches = restaurants.filter(({ id }) => id === restaurantId);
-    const [listing = null] = [
-      ...listRestaurants(matches, filters, context),
-      ...listRestaurants(matches, EMPTY_FILTERS, context),
-    ];
-    return listing;
+    const [filteredListing] = listRestaurants(matches, filters, context);
+    const [unfilteredListing] = listRestaurants(matches, EMPTY_FILTERS, context);
+    return filteredListing ?? unfilteredListing ?? null;
   }
 
   const hasRestaurants = restaurants.length > 0;

@@ -12,7 +12,7 @@ export const busText = defineText({
     timetableTimes: 'Scheduled times',
     outdated: 'Delays may be outdated',
     outdatedMessage: 'The operator hasn’t sent an update since {{time}}.',
-    showingTimetable: 'Showing timetable times. They may be outdated.',
+    showingTimetable: 'Showing scheduled times. They may be outdated.',
     showingLastDelays: 'Showing the last known delays. They may be outdated.',
     scheduleOnly: 'Live delays aren’t available for this stop.',
     serviceEnded: 'No more buses today',

@@ -27,7 +27,6 @@ export const catalogText = defineText({
       freeSlots: 'Free slots only',
       label: '{{name}}: {{value}}',
       periods: 'P{{periods}}',
-      reset: 'Reset',
     },
     start: {
       title: 'Other ways to add',
@@ -43,26 +42,26 @@ export const catalogText = defineText({
     noMatch: {
       title: 'No courses found',
       hint: 'Check the spelling, or try fewer words.',
-      filteredHint: 'Nothing matches with these filters.',
+      filteredHint: 'Your filters may be hiding it.',
       clearFilters: 'Search without filters',
     },
     download: {
       title: 'Getting the course catalog',
-      hint: 'This happens once. After that, search works offline too.',
+      hint: 'This happens only once.\nThen search works offline too.',
       progress: 'Catalog download',
       offlineTitle: 'Connect to get the catalog',
-      offlineHint: 'The download starts by itself when you’re back online.',
+      offlineHint: 'It downloads when you’re back online.',
       failedTitle: 'Couldn’t get the catalog',
-      failedHint: 'The server didn’t answer as expected. Try again in a moment.',
+      failedHint: 'Please try again in a moment.',
     },
     unpublished: {
       title: 'No {{year}} catalog yet',
-      hint: 'The university publishes each year’s courses on April 1.',
+      hint: 'New courses are published on April 1.',
       check: 'Check again',
     },
     conflict: {
       title: 'That slot is taken',
-      message: 'They overlap in {{schedule}}.',
+      message: 'The courses clash on {{schedule}}.',
       current: 'In your timetable',
       incoming: 'New course',
       remove: 'Remove',
@@ -108,7 +107,6 @@ export const catalogText = defineText({
       freeSlots: '空きコマのみ',
       label: '{{name}}: {{value}}',
       periods: '{{periods}}限',
-      reset: 'リセット',
     },
     start: {
       title: 'ほかの追加方法',
@@ -124,7 +122,7 @@ export const catalogText = defineText({
     noMatch: {
       title: '授業が見つかりません',
       hint: 'ことばを短くして試してみてください。',
-      filteredHint: 'この条件に合う授業はありません。',
+      filteredHint: '条件を外すと見つかるかもしれません。',
       clearFilters: '絞り込みなしで探す',
     },
     download: {

@@ -81,6 +81,7 @@ export function CodeEntry({ courseCodes, text, onChangeText }: CodeEntryProps) {
             placeholder={t('imports.courses.pastePlaceholder')}
             autoCapitalize="characters"
             autoCorrect={false}
+            keyboardType="ascii-capable"
             value={text}
             onChangeText={onChangeText}
             error={error?.source === 'text' ? error.message : undefined}

@@ -44,7 +44,9 @@ export function useCourseCodes(): CourseCodes {
   return {
     codes,
     error,
-    addFile: () => fileMutation.mutate(),
+    addFile: () => {
+      if (!fileMutation.isPending) fileMutation.mutate();
+    },
     addText: (text) => addCodes('text', readCodeText(text)),
     clear: () => {
       setCodes([]);

@@ -8,22 +8,21 @@ import { SectionHeader } from '../../../ui/section';
 import { SPACING } from '../../../ui/tokens';
 import { useCatalogRefresh } from '../use-catalog-refresh';
 
-/** A heading with the catalog's year and date, under a banner when its last refresh failed. */
+/** A heading with the catalog's year and date. After a failed refresh, a banner has the date. */
 export function CatalogStatus({ catalog, title }: { catalog: Catalog; title: string }) {
   const { t, formatAcademicYear, formatMonthDay, joinParts } = useFormatters();
   const { status, refresh } = useCatalogRefresh(catalog.academicYear);
+  const hasFailed = status.kind === 'failed';
   const date = formatMonthDay(toLocalDate(catalog.fetchedAt));
   const freshness =
     status.kind === 'refreshing' ? t('catalog.refreshing') : t('catalog.dataFrom', { date });
 
   return (
     <View style={styles.status}>
-      {status.kind === 'failed' && (
-        <RefreshBanner fetchedAt={catalog.fetchedAt} onRetry={refresh} />
-      )}
+      {hasFailed && <RefreshBanner fetchedAt={catalog.fetchedAt} onRetry={refresh} />}
       <SectionHeader
         title={title}
-        detail={joinParts([formatAcademicYear(catalog.academicYear), freshness])}
+        detail={joinParts([formatAcademicYear(catalog.academicYear), !hasFailed && freshness])}
       />
     </View>
   );

@@ -96,6 +96,7 @@ type CourseResultItemProps = {
   onAdd: (course: Course) => void;
 };
 
+/** A component of its own, so that React Compiler skips a row whose props are unchanged. */
 function CourseResultItem({ course, isFirst, isLast, onAdd }: CourseResultItemProps) {
   return (
     <ListGroupItem isFirst={isFirst} isLast={isLast}>

@@ -15,6 +15,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Pressable } from '../../../ui/pressable';
 import { createThemedStyles } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/tokens';
+import { BadgeRow } from '../badge-row';
 import { CourseResultText } from './course-result-text';
 import { TightTransferBadges } from './tight-transfer-badges';
 
@@ -36,7 +37,7 @@ export function CourseResultRow({ course, onAdd }: CourseResultRowProps) {
         style={styles.details}
       >
         <CourseResultText course={course} />
-        <View style={styles.badges}>
+        <BadgeRow>
           {scheduleLabels.map((label) => (
             <Badge key={label} label={label} />
           ))}
@@ -51,7 +52,7 @@ export function CourseResultRow({ course, onAdd }: CourseResultRowProps) {
             />
           ))}
           <TightTransferBadges course={course} />
-        </View>
+        </BadgeRow>
       </Pressable>
       {isRegistered ? (
         <View style={styles.registeredMark}>
@@ -78,7 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 5 },
   registeredMark: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -198,6 +198,6 @@ describe('catalog states', () => {
     await searchFor('theory', {}, services);
 
     expect(await findButton('Add Information Theory')).toBeVisible();
-    expect(await screen.findByText(/Data from Jan 26/)).toBeVisible();
+    expect(await screen.findByText('Showing data from Jan 26.')).toBeVisible();
   });
 });

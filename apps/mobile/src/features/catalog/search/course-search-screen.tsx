@@ -12,11 +12,16 @@ import { CatalogGate } from '../catalog-gate';
 import { useCatalogRefresh } from '../use-catalog-refresh';
 import { CreateCourseButton } from './create-course-button';
 import { FilterBar } from './filter-bar';
-import { hasFilterBesidesTerm, NO_FILTERS, type SearchFilters } from './search-filters';
+import {
+  FILTER_DAYS,
+  FILTER_PERIODS,
+  hasFilterBesidesTerm,
+  NO_FILTERS,
+  type SearchFilters,
+} from './search-filters';
 import { SearchPage } from './search-page';
 import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
-import { FILTER_DAYS, FILTER_PERIODS } from './slot-filter-sheet';
 
 export function CourseSearchScreen() {
   const { t } = useFormatters();

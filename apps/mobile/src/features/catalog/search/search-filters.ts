@@ -4,6 +4,9 @@ import { getSchedules, type Registration } from '@campus/domain/courses/registra
 
 import type { CourseSearch, CreditRange } from '../../../data/catalog/search-courses';
 
+export const FILTER_DAYS = [1, 2, 3, 4, 5, 6, 7];
+export const FILTER_PERIODS = [1, 2, 3, 4, 5, 6, 7, 8];
+
 export const CREDIT_OPTIONS = ['under_one', '1', '1.5', '2', 'over_two'] as const;
 export type CreditOption = (typeof CREDIT_OPTIONS)[number];
 
@@ -42,9 +45,9 @@ export function toCourseSearch(
   { credits, isFreeSlotsOnly, ...slotFilters }: SearchFilters,
   registrations: Registration[],
 ): CourseSearch {
-  const blockingRegistrations = registrations.filter(
-    ({ course }) => isFreeSlotsOnly && course.academicYear === academicYear,
-  );
+  const blockingRegistrations = isFreeSlotsOnly
+    ? registrations.filter(({ course }) => course.academicYear === academicYear)
+    : [];
   return {
     academicYear,
     text,

@@ -5,10 +5,7 @@ import { ButtonRow } from '../../../ui/button-row';
 import { Chip, ChipWrap } from '../../../ui/chip';
 import { Section } from '../../../ui/section';
 import { Sheet } from '../../../ui/sheet';
-import type { SearchFilters } from './search-filters';
-
-export const FILTER_DAYS = [1, 2, 3, 4, 5, 6, 7];
-export const FILTER_PERIODS = [1, 2, 3, 4, 5, 6, 7, 8];
+import { FILTER_DAYS, FILTER_PERIODS, type SearchFilters } from './search-filters';
 
 type SlotFilter = Pick<SearchFilters, 'days' | 'periods'>;
 
@@ -39,7 +36,7 @@ export function SlotFilterSheet({
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('catalog.filter.reset')}
+            label={t('common.clear')}
             onPress={() => onChange({ days: [], periods: [] })}
           />
           <Button label={t('common.done')} onPress={onClose} />
