@@ -1,5 +1,5 @@
 const APP_SOURCE = '^apps/mobile/src';
-const TEST_FILE = '\\.(test|perf-test)\\.m?tsx?$';
+const TEST_FILE = '\\.test\\.m?tsx?$';
 const TEST_CODE = [TEST_FILE, '^(apps|packages)/[^/]+/test/'];
 
 // Each directory of apps/mobile/src, with the other directories that it may import.

@@ -7,9 +7,9 @@ import { readCalendars } from '@campus/mobile/src/data/calendar/calendars';
 import { findCourse } from '@campus/mobile/src/data/catalog/catalog-repository';
 import {
   readBuildings,
+  readCollection,
   readExams,
   readQuests,
-  readRestaurants,
 } from '@campus/mobile/src/data/content/content-repository';
 import { createHttpSharedDataSource } from '@campus/mobile/src/data/content/http-shared-data-source';
 import { refreshCatalog } from '@campus/mobile/src/jobs/content-refresh/refresh-catalog';
@@ -78,7 +78,7 @@ it('withdraws an exam', async () => {
 
 it('publishes a restaurant', async () => {
   const { cacheDatabase } = await applyGuideSections('Publish a restaurant');
-  expect((await readRestaurants(cacheDatabase)).items).toMatchObject([
+  expect((await readCollection(cacheDatabase, 'restaurants')).items).toMatchObject([
     {
       nameEn: 'Mihon Ramen',
       hours: expect.arrayContaining([
@@ -94,14 +94,14 @@ it('corrects a restaurant', async () => {
     'Publish a restaurant',
     'Correct a restaurant',
   );
-  expect((await readRestaurants(cacheDatabase)).items).toMatchObject([
+  expect((await readCollection(cacheDatabase, 'restaurants')).items).toMatchObject([
     { priceBand: 2, hours: [{ day: 6 }, { day: 7 }] },
   ]);
 });
 
 it('removes a restaurant', async () => {
   const { cacheDatabase } = await applyGuideSections('Publish a restaurant', 'Remove a restaurant');
-  expect((await readRestaurants(cacheDatabase)).items).toEqual([]);
+  expect((await readCollection(cacheDatabase, 'restaurants')).items).toEqual([]);
 });
 
 it('publishes a quest', async () => {

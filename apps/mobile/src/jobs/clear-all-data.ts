@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { writeCachedData, writePersonalData, type AppContext } from '../data/app-context';
+import { DEPARTURES_KEY_PREFIX } from '../data/bus/bus-downloads';
 import { COMMUTE_TRIPS_RESOURCE } from '../data/commute/commute-trips';
 import { PERSONAL_TABLE_NAMES } from '../database/personal-schema';
 import { refreshDerivedState } from './derived-state';
@@ -19,7 +20,7 @@ export async function clearAllData(context: AppContext): Promise<void> {
       .deleteFrom('documents')
       .where((where) =>
         where.or([
-          where('key', 'like', 'busDepartures:%'),
+          where('key', 'like', `${DEPARTURES_KEY_PREFIX}%`),
           where('key', '=', COMMUTE_TRIPS_RESOURCE),
         ]),
       )

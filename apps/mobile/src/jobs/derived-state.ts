@@ -4,6 +4,7 @@ import type { Settings } from '@campus/domain/settings';
 import type { AppContext } from '../data/app-context';
 import { createBusScheduleLoader } from '../data/bus/bus-schedule';
 import { readLeaveReminderSources } from '../data/commute/commute-trips';
+import { createContextSingleton } from '../data/context-singleton';
 import { getErrorMessage } from '../platform/logger/logger';
 import { readDerivedSources } from './derived-sources';
 import { labelWithdrawnExams } from './exams/label-withdrawn-exams';
@@ -50,14 +51,13 @@ function subscribeDerivedState(context: AppContext): () => Promise<void> {
   return refresh;
 }
 
-const refreshByContext = new WeakMap<AppContext, () => Promise<void>>();
+const getRefreshRunner = createContextSingleton(subscribeDerivedState);
 
 /**
  * Brings added exams, reminders, the widget and quest progress up to date. After the first call,
  * the same happens by itself after each committed write.
  */
 export function refreshDerivedState(context: AppContext): Promise<void> {
-  const refresh = refreshByContext.get(context) ?? subscribeDerivedState(context);
-  refreshByContext.set(context, refresh);
+  const refresh = getRefreshRunner(context);
   return refresh();
 }

@@ -55,7 +55,7 @@ export async function restoreBackup(
   onProgress: ProgressListener,
 ): Promise<void> {
   // A concurrent sync would overwrite the link, and a concurrent restore would delete the photos.
-  await getLmsQueue(context).enqueue(() => replaceData(context, backup, onProgress));
+  await getLmsQueue(context).enqueueOperation(() => replaceData(context, backup, onProgress));
   onProgress(1);
   // A new phone has not asked yet, and the restored reminders need the permission.
   await runLogged(context, 'notification permission', () => requestNotificationPermission(context));

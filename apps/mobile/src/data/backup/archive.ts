@@ -113,7 +113,7 @@ export function extractEntries(
   }
   const checkLimits = createLimitChecker();
 
-  function filter({ name, size, originalSize, compression }: UnzipFileInfo): boolean {
+  function shouldExtractEntry({ name, size, originalSize, compression }: UnzipFileInfo): boolean {
     checkLimits(name, Math.max(size, originalSize));
     if (!isSelected(name)) return false;
     if (compression !== 0) throw new Error(`compression: expected 0, received ${compression}`);
@@ -121,7 +121,7 @@ export function extractEntries(
   }
 
   try {
-    return new Map(Object.entries(unzipSync(bytes, { filter })));
+    return new Map(Object.entries(unzipSync(bytes, { filter: shouldExtractEntry })));
   } catch (error) {
     if (error instanceof BackupError) throw error;
     throw new BackupError('damaged', `Invalid archive: ${getErrorMessage(error)}.`);

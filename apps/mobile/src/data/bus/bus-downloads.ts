@@ -14,10 +14,11 @@ import { readDocument, writeDocument } from '../content/document-repository';
 
 export type Download<Value> = { value: Value; fetchedAt: Instant };
 
+export const DEPARTURES_KEY_PREFIX = 'busDepartures:';
 const ALERTS_KEY = 'busAlerts';
 
 function getDeparturesKey(stopName: string): string {
-  return `busDepartures:${stopName}`;
+  return `${DEPARTURES_KEY_PREFIX}${stopName}`;
 }
 
 /** Throws for a failure, which makes a query keep its previous data. */

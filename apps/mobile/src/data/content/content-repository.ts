@@ -2,7 +2,6 @@ import type { ContentResponse } from '@campus/domain/api/content';
 import type { Building } from '@campus/domain/buildings/building';
 import type { Exam } from '@campus/domain/exams/exam';
 import type { Quest } from '@campus/domain/quests/quest';
-import type { Restaurant } from '@campus/domain/restaurants/restaurant';
 import type { Instant } from '@campus/domain/time';
 import type { Kysely } from 'kysely';
 
@@ -45,10 +44,6 @@ export async function applyCollectionChanges<Item extends { id: string }>(
   );
   const value: StoredCollection<Item> = { items, cursor: changes.cursor };
   await writeDocument(transaction, { key, value, fetchedAt });
-}
-
-export function readRestaurants(database: CacheDatabase): Promise<Collection<Restaurant>> {
-  return readCollection(database, 'restaurants');
 }
 
 export function readQuests(database: CacheDatabase): Promise<Collection<Quest>> {

@@ -1,5 +1,5 @@
 import { createEmitter, type Emitter } from '../../platform/subscription';
-import type { AppContext } from '../app-context';
+import { createContextSingleton } from '../context-singleton';
 import type { CollectionKey } from './content-repository';
 
 export type RefreshKey = CollectionKey | `calendar:${number}` | `catalog:${number}`;
@@ -35,11 +35,5 @@ function createRefreshStore(): RefreshStore {
   };
 }
 
-const storeByContext = new WeakMap<AppContext, RefreshStore>();
-
 /** The store is in memory, so a failure is forgotten when the app restarts. */
-export function getRefreshStore(context: AppContext): RefreshStore {
-  const store = storeByContext.get(context) ?? createRefreshStore();
-  storeByContext.set(context, store);
-  return store;
-}
+export const getRefreshStore = createContextSingleton(createRefreshStore);

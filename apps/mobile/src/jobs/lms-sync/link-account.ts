@@ -22,7 +22,7 @@ export type LinkRequest = LmsSignInOptions & { credentials: LmsCredentials };
 
 /** Links or relinks. Nothing is stored unless the sign-in succeeds. */
 export function linkLmsAccount(context: AppContext, request: LinkRequest): Promise<LmsOutcome> {
-  return getLmsQueue(context).enqueue(() => runLink(context, request));
+  return getLmsQueue(context).enqueueOperation(() => runLink(context, request));
 }
 
 async function runLink(

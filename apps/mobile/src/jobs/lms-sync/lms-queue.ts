@@ -1,6 +1,6 @@
 import type { LmsResult } from '@campus/domain/lms/lms-result';
 
-import type { AppContext } from '../../data/app-context';
+import { createContextSingleton } from '../../data/context-singleton';
 import { createEmitter, type Unsubscribe } from '../../platform/subscription';
 
 /** `skipped` means that no account is linked, or that its state does not allow the trigger. */
@@ -8,8 +8,8 @@ export type LmsOutcome = LmsResult | { kind: 'offline' | 'storage_unavailable' |
 
 /** Serializes linking, syncing and unlinking, which share the session and the credentials. */
 type LmsQueue = {
-  enqueue: <Result>(operation: () => Promise<Result>) => Promise<Result>;
-  /** As `enqueue`, but a call during a pending sync returns that sync's outcome. */
+  enqueueOperation: <Result>(operation: () => Promise<Result>) => Promise<Result>;
+  /** As `enqueueOperation`, but a call during a pending sync returns that sync's outcome. */
   enqueueSync: (sync: () => Promise<LmsOutcome>) => Promise<LmsOutcome>;
   isSyncing: () => boolean;
   subscribeToSyncing: (listener: () => void) => Unsubscribe;
@@ -20,7 +20,7 @@ function createLmsQueue(): LmsQueue {
   let lastOperation: Promise<unknown> = Promise.resolve();
   let pendingSync: Promise<LmsOutcome> | null = null;
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     // A failed operation rejects for its own caller and does not stop the next one.
     const result = lastOperation.then(operation, operation);
     lastOperation = result;
@@ -28,7 +28,7 @@ function createLmsQueue(): LmsQueue {
   }
 
   function enqueueSync(sync: () => Promise<LmsOutcome>): Promise<LmsOutcome> {
-    pendingSync ??= enqueue(sync).finally(() => {
+    pendingSync ??= enqueueOperation(sync).finally(() => {
       pendingSync = null;
       syncingChanges.emit();
     });
@@ -37,17 +37,11 @@ function createLmsQueue(): LmsQueue {
   }
 
   return {
-    enqueue,
+    enqueueOperation,
     enqueueSync,
     isSyncing: () => pendingSync !== null,
     subscribeToSyncing: syncingChanges.subscribe,
   };
 }
 
-const queueByContext = new WeakMap<AppContext, LmsQueue>();
-
-export function getLmsQueue(context: AppContext): LmsQueue {
-  const queue = queueByContext.get(context) ?? createLmsQueue();
-  queueByContext.set(context, queue);
-  return queue;
-}
+export const getLmsQueue = createContextSingleton(createLmsQueue);

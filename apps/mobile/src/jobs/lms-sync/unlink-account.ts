@@ -12,7 +12,7 @@ export type UnlinkOptions = { syncedAssignments: 'keep' | 'delete' };
 /** Waits for a running sync, so that it cannot restore the link afterwards. */
 export function unlinkLmsAccount(context: AppContext, options: UnlinkOptions): Promise<void> {
   const { lms, secureStorage } = context.services;
-  return getLmsQueue(context).enqueue(async () => {
+  return getLmsQueue(context).enqueueOperation(async () => {
     await deleteLmsCredentials(secureStorage);
     await lms.clearSession();
     await writePersonalData(context, async (transaction) => {
@@ -24,7 +24,7 @@ export function unlinkLmsAccount(context: AppContext, options: UnlinkOptions): P
 
 /** The iOS keychain survives an uninstall, so credentials can exist without a link. */
 export function deleteOrphanedLmsCredentials(context: AppContext): Promise<void> {
-  return getLmsQueue(context).enqueue(async () => {
+  return getLmsQueue(context).enqueueOperation(async () => {
     const link = await readLmsLink(context.personalDatabase);
     if (link === null) await deleteLmsCredentials(context.services.secureStorage);
   });
