@@ -55,6 +55,19 @@ it('posts a rejected password exactly once, whatever triggers follow', async () 
   expect(countPasswordPosts()).toBe(1);
 });
 
+it('posts a rejected password exactly once when a full disk prevents storing the rejection', async () => {
+  manaba.mock.applyCommand({ kind: 'change_password' });
+  manaba.services.sql.setFault(({ statement }) =>
+    statement.includes('into "lmsLink"') ? new Error('database or disk is full') : null,
+  );
+  await expect(syncLms(manaba.context, 'open')).rejects.toThrow('database or disk is full');
+  manaba.services.sql.setFault(null);
+
+  await syncLms(manaba.context, 'open');
+
+  expect(countPasswordPosts()).toBe(1);
+});
+
 it.each<MockFault>(['one_time_code', 'consent'])(
   'stops posting the password on open after the %s page',
   async (fault) => {

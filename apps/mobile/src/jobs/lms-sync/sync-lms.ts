@@ -2,7 +2,7 @@ import { isSyncAllowed, type LmsSyncTrigger } from '@campus/domain/lms/lms-link'
 import type { LmsResult } from '@campus/domain/lms/lms-result';
 
 import type { AppContext } from '../../data/app-context';
-import { readLmsCredentials } from '../../data/lms/lms-credentials';
+import { deleteLmsCredentials, readLmsCredentials } from '../../data/lms/lms-credentials';
 import { readLmsLink } from '../../data/lms/lms-link-repository';
 import type { LmsCredentials } from '../../data/lms/lms-source';
 import { getErrorMessage } from '../../platform/logger/logger';
@@ -17,7 +17,7 @@ export function syncLms(context: AppContext, trigger: LmsSyncTrigger): Promise<L
 
 /** Resumes a link in the `consent_required` state, once the student has agreed. */
 export function syncLmsWithConsent(context: AppContext): Promise<LmsOutcome> {
-  return getLmsQueue(context).enqueue(() =>
+  return getLmsQueue(context).enqueueOperation(() =>
     runSync(context, 'manual', (credentials) =>
       context.services.lms.signIn(credentials, { isConsentGranted: true }),
     ),
@@ -45,6 +45,12 @@ async function runSync(
   // A device backup restores the link without its credentials.
   const result: LmsResult = credentials ? await fetchResult(credentials) : { kind: 'auth_failed' };
   if (result.kind === 'error') logger.logError(`manaba sync failed with reason ${result.reason}.`);
-  await presentNotifications(context, await storeSyncResult(context, link, result));
+  try {
+    await presentNotifications(context, await storeSyncResult(context, link, result));
+  } catch (error) {
+    // The link does not record the rejection, so the next sync would send the password again.
+    if (result.kind === 'auth_failed') await deleteLmsCredentials(secureStorage);
+    throw error;
+  }
   return result;
 }
