@@ -2,13 +2,15 @@ import { formatGtfsDate } from '@campus/domain/bus/gtfs-values';
 import type { RealtimeEntity, RealtimeMessage } from '@campus/domain/bus/realtime-message';
 import { qualifyId } from '@campus/domain/bus/schedule';
 import type { ScheduleIndex } from '@campus/domain/bus/schedule-index';
+import { getEndTime, listTripInstances, type TripInstance } from '@campus/domain/bus/trip-instance';
 import {
-  getEndTime,
-  listTripInstances,
+  addDays,
+  MINUTE_MS,
   SECOND_MS,
-  type TripInstance,
-} from '@campus/domain/bus/trip-instance';
-import { addDays, MINUTE_MS, toInstant, toLocalDate, type Instant } from '@campus/domain/time';
+  toInstant,
+  toLocalDate,
+  type Instant,
+} from '@campus/domain/time';
 
 export const SIMULATED_FEED_ID = 'campus-loop';
 

@@ -19,7 +19,7 @@ export type Polling = {
 
 /** Calls `poll` now and `intervalMs` after each call ends. A failure is logged and retried. */
 export function startPolling({ name, intervalMs, logger, poll }: PollingOptions): Polling {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let failureCount = 0;
   let currentPoll = runPoll();

@@ -12,7 +12,7 @@ import { listDepartures } from '@campus/domain/bus/departures';
 import { findTripDetail } from '@campus/domain/bus/trip-detail';
 import type { Instant } from '@campus/domain/time';
 
-import { ErrorResponseSchema, HttpError } from '../http/http-error.ts';
+import { ERROR_RESPONSES, HttpError } from '../http/http-error.ts';
 import { sendPreparedResponse } from '../http/prepared-response.ts';
 import type { BusSnapshot, BusStore } from './bus-store.ts';
 import { createResponseCache } from './response-cache.ts';
@@ -23,7 +23,6 @@ const REALTIME_MAX_AGE_SEC = 5;
 const SCHEDULE_MAX_AGE_SEC = 20;
 
 const IdSchema = Type.String({ minLength: 1, maxLength: 300 });
-const ERROR_RESPONSES = { '4xx': ErrorResponseSchema, 503: ErrorResponseSchema };
 
 const SCHEDULE_ROUTE_SCHEMA = {
   summary: 'Routes, stops, trips and service calendars, for offline use',

@@ -1,5 +1,4 @@
-import { SECOND_MS } from '@campus/domain/bus/trip-instance';
-import type { Instant } from '@campus/domain/time';
+import { SECOND_MS, type Instant } from '@campus/domain/time';
 
 import { prepareResponse, type PreparedResponse } from '../http/prepared-response.ts';
 import type { BusSnapshot } from './bus-store.ts';

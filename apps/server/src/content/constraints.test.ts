@@ -4,14 +4,16 @@ import { buildCourse } from '@campus/domain/test/builders';
 
 import { executeSql } from '../../test/content-requests.ts';
 import { setUpTestDatabase } from '../../test/test-database.ts';
-import { insertCalendar, insertCourses } from './insert-content.ts';
+import { insertCourses, replaceCalendar } from './insert-content.ts';
 import { readStarterContent } from './starter-content.ts';
 
 const { database } = await setUpTestDatabase();
 const { calendars } = await readStarterContent();
 
 beforeEach(async () => {
-  for (const calendar of calendars) await insertCalendar(database, calendar);
+  await database.transaction().execute(async (transaction) => {
+    for (const calendar of calendars) await replaceCalendar(transaction, calendar);
+  });
   await insertCourses(database, [buildCourse()]);
   await executeSql(
     database,

@@ -13,7 +13,7 @@ import { TermSchema } from '@campus/domain/api/primitives';
 import { QuestSchema } from '@campus/domain/api/quest-schema';
 import { RestaurantSchema } from '@campus/domain/api/restaurant-schema';
 
-import { ErrorResponseSchema, HttpError } from '../http/http-error.ts';
+import { ERROR_RESPONSES, HttpError } from '../http/http-error.ts';
 import { sendPreparedResponse } from '../http/prepared-response.ts';
 import { createEmptyCollection, getCollectionResponse } from './collection.ts';
 import { getCollectionKey } from './content-snapshot.ts';
@@ -40,8 +40,6 @@ const YearlyItemQuerySchema = Type.Object({
   term: Type.Optional(TermSchema),
   updated_since: UpdatedSinceSchema,
 });
-
-const ERROR_RESPONSES = { '4xx': ErrorResponseSchema, 503: ErrorResponseSchema };
 
 const YEARLY_ROUTES = [
   { table: 'courses', itemSchema: CourseSchema },

@@ -67,21 +67,6 @@ export function insertBuildings(database: Database, buildings: Building[]): Prom
   return upsertRows(database, 'buildings', rows);
 }
 
-/** Leaves a year that already has term ranges as it is. */
-export async function insertCalendar(
-  database: Database,
-  calendar: AcademicCalendar,
-): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const existingRange = await transaction
-      .selectFrom('term_ranges')
-      .select('term')
-      .where('academic_year', '=', calendar.academicYear)
-      .executeTakeFirst();
-    if (!existingRange) await replaceCalendar(transaction, calendar);
-  });
-}
-
 export async function replaceCalendar(
   transaction: Database,
   calendar: AcademicCalendar,

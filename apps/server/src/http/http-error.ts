@@ -6,6 +6,8 @@ export const ErrorResponseSchema = Type.Object({
   message: Type.String(),
 });
 
+export const ERROR_RESPONSES = { '4xx': ErrorResponseSchema, 503: ErrorResponseSchema };
+
 /** Thrown by a route handler. The client receives `statusCode` and `message`. */
 export class HttpError extends Error {
   readonly statusCode: number;

@@ -1,4 +1,4 @@
-import { toIsoString, type Instant } from '../time.ts';
+import { SECOND_MS, toIsoString, type Instant } from '../time.ts';
 import { findTrip } from './predictions.ts';
 import type {
   EntitySelector,
@@ -9,7 +9,6 @@ import type {
 import type { BusAlert, BusAlertSelector } from './responses.ts';
 import type { ScheduleIndex } from './schedule-index.ts';
 import { qualifyId, type BusFeed } from './schedule.ts';
-import { SECOND_MS } from './trip-instance.ts';
 
 // The last second of the year 9999. Producers write larger values for an open bound.
 const MAX_TIME_SEC = 253_402_214_400;

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, listDates, toLocalDate, type Instant } from '../time.ts';
+import { addDays, DAY_MS, listDates, SECOND_MS, toLocalDate, type Instant } from '../time.ts';
 import { parseGtfsDate, parseGtfsTime } from './gtfs-values.ts';
 import type {
   RealtimeMessage,
@@ -17,7 +17,6 @@ import {
   getEndTime,
   getTripKey,
   PREVIOUS_SERVICE_DATE_COUNT,
-  SECOND_MS,
   type TripInstance,
 } from './trip-instance.ts';
 

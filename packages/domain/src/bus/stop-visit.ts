@@ -1,8 +1,8 @@
-import { MINUTE_MS, toIsoString, type Instant } from '../time.ts';
+import { MINUTE_MS, SECOND_MS, toIsoString, type Instant } from '../time.ts';
 import type { PredictionsByFeedId, StopPrediction, TripPrediction } from './predictions.ts';
 import type { BusStopVisit } from './responses.ts';
 import type { PatternStop } from './schedule-index.ts';
-import { getDepartureTime, getTripKey, SECOND_MS, type TripInstance } from './trip-instance.ts';
+import { getDepartureTime, getTripKey, type TripInstance } from './trip-instance.ts';
 
 const OUTDATED_AGE_MS = 2 * MINUTE_MS;
 const EXPIRED_AGE_MS = 10 * MINUTE_MS;

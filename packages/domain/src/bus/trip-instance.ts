@@ -4,6 +4,7 @@ import {
   getWeekday,
   HOUR_MS,
   isDateInRange,
+  SECOND_MS,
   toInstant,
   type Instant,
   type LocalDate,
@@ -14,8 +15,6 @@ import type { BusStopTime } from './schedule.ts';
 /** One run of a trip on one service date. */
 export type TripInstance = { trip: IndexedTrip; serviceDate: LocalDate; startTime: Instant };
 export type TripReference = { tripId: string; serviceDate: LocalDate };
-
-export const SECOND_MS = 1000;
 
 // A trip after 24:00 belongs to the previous service date, and an agency's own date can be one
 // more day behind the date in Japan.
