@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const REAL_DATA_TESTS = '{packages,apps/server,dev}/**/*.real-data.test.ts';
+const MEMORY_CAP_TESTS = 'dev/**/*.memory-cap.test.ts';
 
 export default defineConfig({
   test: {
@@ -12,9 +13,18 @@ export default defineConfig({
             '{packages,apps/server,dev}/**/*.test.ts',
             'apps/mobile/scripts/**/*.test.{ts,mts}',
           ],
-          exclude: ['**/node_modules/**', REAL_DATA_TESTS],
+          exclude: ['**/node_modules/**', REAL_DATA_TESTS, MEMORY_CAP_TESTS],
           testTimeout: 30_000,
           hookTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'memory-cap',
+          include: [MEMORY_CAP_TESTS],
+          // V8 aborts the test's process at this heap size.
+          execArgv: ['--max-old-space-size=128'],
+          testTimeout: 120_000,
         },
       },
       {

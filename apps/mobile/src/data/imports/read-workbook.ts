@@ -5,7 +5,7 @@ import { yieldToEventLoop } from '../batches';
 import { createElementSplitter, type ElementSplitter } from './xlsx-parts';
 
 // The 2026 catalog is 2.5 MB, and 16 MB of XML once inflated.
-const MAX_INFLATED_BYTES = 100_000_000;
+const MAX_INFLATED_BYTES = 50_000_000;
 const MAX_ROW_COUNT = 200_000;
 const MAX_SHARED_STRING_COUNT = 1_000_000;
 const COMPRESSED_BYTES_PER_TASK = 8192;
