@@ -93,6 +93,15 @@ it('shows the timetable while the calendar request has no response', async () =>
   expect(screen.getByRole('button', { name: 'Tuesday, Period 3, empty' })).toBeVisible();
 });
 
+it('applies the stored theme to native views', async () => {
+  const services = createTestServices();
+  const setColorScheme = jest.spyOn(services.device, 'setColorScheme');
+
+  await renderApp({ services, settings: { theme: 'dark' } });
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
 it('logs a refused request for bus departures', async () => {
   const services = createTestServices();
   services.bus.setFailure({ kind: 'http_status', status: 403 });
