@@ -19,7 +19,7 @@ import { useBusFormatters } from './bus-formatters';
 
 type VisitProps = { visit: BusStopVisit; now: Instant };
 
-const MAX_COUNTDOWN_MINUTES = 99;
+const MINUTES_PER_HOUR = 60;
 
 /** An outdated prediction is neutral, so that only current data is coloured. */
 function getTone({ visit, now }: VisitProps) {
@@ -64,7 +64,7 @@ export function VisitSummary({ visit, now }: VisitProps) {
   );
 }
 
-/** The time until the bus leaves, or its date when that is far off and on another day. */
+/** The time until the bus leaves, or its date when that is an hour or more away on another day. */
 export function VisitCountdown({ visit, now }: VisitProps) {
   const { t, formatRelativeDate } = useBusFormatters();
   const tone = getTone({ visit, now });
@@ -72,9 +72,12 @@ export function VisitCountdown({ visit, now }: VisitProps) {
   const minuteCount = countMinutesUntil(visit, now);
 
   if (!isServed(visit)) return null;
-  if (minuteCount > MAX_COUNTDOWN_MINUTES) {
+  if (minuteCount >= MINUTES_PER_HOUR) {
     const date = toLocalDate(getDisplayedTime(visit));
-    const duration = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
+    const duration = {
+      hours: Math.floor(minuteCount / MINUTES_PER_HOUR),
+      minutes: minuteCount % MINUTES_PER_HOUR,
+    };
     return (
       <Text variant="label" color="textSecondary" isTabular>
         {date === toLocalDate(now) ? t('bus.hoursUntil', duration) : formatRelativeDate(date, now)}

@@ -1,3 +1,4 @@
+import { TWINS_URL } from '@campus/domain/courses/course-links';
 import { buildCourse, buildRegistration, buildSchedule } from '@campus/domain/test/builders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -130,6 +131,14 @@ describe('course import', () => {
 });
 
 describe('room import', () => {
+  it('links to TWINS, which has the spreadsheet', async () => {
+    const { user, services } = await openImport('/import-rooms');
+
+    await user.press(await screen.findByRole('link', { name: /Open TWINS/ }));
+
+    expect(services.device.openedUrls).toEqual([TWINS_URL]);
+  });
+
   it('shows the imported room of a registered course', async () => {
     const { chooseFile } = await openImport('/import-rooms');
 

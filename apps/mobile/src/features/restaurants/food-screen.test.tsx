@@ -146,7 +146,7 @@ describe('lunch that fits', () => {
   it.each([
     [undefined, 'It needs a class before and after lunch, and today doesn’t have both.'],
     [null, 'Information Theory has no room yet.'],
-    ['研究室', 'The room of Information Theory (研究室) isn’t on the map.'],
+    ['研究室', '“研究室”, the room of Information Theory, isn’t on the map.'],
   ])('explains why it does not apply when the room is %s', async (room, expectedText) => {
     const { user } = await renderFood(createServices(), room);
 

@@ -38,6 +38,7 @@ export const catalogText = defineText({
       importRoomsHint: 'From the university’s spreadsheet',
       create: 'Create a course',
       createHint: 'For one that isn’t in the catalog',
+      twinsNote: 'Adding a course here doesn’t register you on TWINS.',
     },
     noMatch: {
       title: 'No courses found',
@@ -118,6 +119,7 @@ export const catalogText = defineText({
       importRoomsHint: '学内限定の Excel から',
       create: '授業を自分で作る',
       createHint: 'KdB にない授業やゼミに',
+      twinsNote: '履修登録は別に TWINS で行ってください。',
     },
     noMatch: {
       title: '授業が見つかりません',

@@ -12,7 +12,7 @@ export const lmsText = defineText({
     userIdHint: 'Use your 13-digit UTID, or “s” and 7 digits. Your student number won’t work.',
     userIdInvalid: 'Enter 13 digits, or “s” and 7 digits.',
     password: 'Password',
-    passwordPlaceholder: 'As on manaba',
+    passwordPlaceholder: 'Same as manaba',
     passwordRequired: 'Enter your password.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
@@ -100,7 +100,7 @@ export const lmsText = defineText({
   ja: {
     title: 'manaba 連携',
     headline: 'manaba の課題を\n自動で取り込む',
-    introduction: '一度連携するだけで、新しい課題や\n締め切りの変更をお知らせします。',
+    introduction: '新しい課題や締め切り変更を通知します。',
     relinkHeadline: 'もう一度\nログインしてください',
     relinkIntroduction: '同期を止めています。\n今のパスワードを入力すると再開します。',
     userId: '統一認証ID',
@@ -108,7 +108,7 @@ export const lmsText = defineText({
     userIdHint: 'ID は13桁の UTID か、s＋7桁の UTID-NAME。\n学籍番号ではログインできません。',
     userIdInvalid: '数字13桁か、s＋数字7桁で入力してください。',
     password: 'パスワード',
-    passwordPlaceholder: 'manaba と同じもの',
+    passwordPlaceholder: 'manaba と同じ',
     passwordRequired: 'パスワードを入力してください。',
     showPassword: 'パスワードを表示',
     hidePassword: 'パスワードを隠す',
@@ -129,7 +129,7 @@ export const lmsText = defineText({
       },
       unreachable: {
         title: 'manaba につながりません',
-        message: '通信環境を確認してください。manaba がメンテナンス中の場合もあります。',
+        message: '通信環境を確認してください。\nメンテナンス中の場合もあります。',
       },
       unreadable: {
         title: 'manaba のページを読み取れません',

@@ -70,7 +70,7 @@ export const restaurantsText = defineText({
       noClasses: 'It needs a class before and after lunch, and today doesn’t have both.',
       ended: 'There’s no time left in today’s lunch break.',
       noRoom: '{{course}} has no room yet.',
-      unknownRoom: 'The room of {{course}} ({{room}}) isn’t on the map.',
+      unknownRoom: '“{{room}}”, the room of {{course}}, isn’t on the map.',
     },
     location: {
       locate: 'Show my location',
@@ -153,7 +153,7 @@ export const restaurantsText = defineText({
       noClasses: '午前と午後の両方に授業がある日に使えます。',
       ended: '今日の昼休みは、もう食べに行く時間がありません。',
       noRoom: '「{{course}}」の教室が未設定です。',
-      unknownRoom: '「{{course}}」の教室（{{room}}）の場所がわかりません。',
+      unknownRoom: '「{{room}}」の場所がわかりません。\n授業: {{course}}',
     },
     location: {
       locate: '現在地を表示',

@@ -2,6 +2,7 @@ import type { Course } from '@campus/domain/courses/course';
 import { planCourseImport } from '@campus/domain/imports/course-import-plan';
 import FilePlusIcon from 'lucide-react-native/icons/file-plus';
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet } from 'react-native';
 
 import { useRegistrations } from '../../../data/registrations/registration-hooks';
 import { useFormatters } from '../../../i18n/i18n-provider';
@@ -9,6 +10,7 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { StackScreen } from '../../../ui/stack-screen';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
 import { FileErrorBanner } from './file-error-banner';
 import { ImportPlanSections } from './import-plan-sections';
 import type { CourseCodes } from './use-course-codes';
@@ -61,7 +63,7 @@ export function ImportPreview(props: ImportPreviewProps) {
       }
       footer={footer}
     >
-      <Text role="heading" variant="sheetTitle">
+      <Text role="heading" variant="sheetTitle" maxScale={1.4} style={styles.summary}>
         {t('imports.courses.summary', { count: codes.length })}
       </Text>
       <ImportPlanSections
@@ -80,3 +82,5 @@ export function ImportPreview(props: ImportPreviewProps) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingHorizontal: SPACING.xs } });

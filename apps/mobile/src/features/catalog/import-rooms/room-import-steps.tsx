@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../../i18n/i18n-provider';
 import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
-import { ListGroup } from '../../../ui/list-group';
-import { ListRow } from '../../../ui/list-row';
-import { StepNumber } from '../step-number';
+import { ImportSteps } from '../import-steps';
 
 export function RoomImportSteps({ academicYear }: { academicYear: number }) {
   const { t, formatAcademicYear } = useFormatters();
@@ -21,20 +19,7 @@ export function RoomImportSteps({ academicYear }: { academicYear: number }) {
           hint={t('imports.rooms.hint', { year: formatAcademicYear(academicYear) })}
         />
       </View>
-      <ListGroup>
-        <ListRow
-          leading={<StepNumber number={1} />}
-          isTitleBold
-          title={t('imports.rooms.download')}
-          subtitle={t('imports.rooms.downloadHint')}
-        />
-        <ListRow
-          leading={<StepNumber number={2} />}
-          isTitleBold
-          title={t('imports.rooms.choose')}
-          subtitle={t('imports.rooms.chooseHint')}
-        />
-      </ListGroup>
+      <ImportSteps importKind="rooms" />
       <Banner icon={ShieldCheckIcon} title={t('imports.rooms.privacy')} />
     </>
   );

@@ -4,12 +4,15 @@ import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileDownIcon from 'lucide-react-native/icons/file-down';
 import LibraryBigIcon from 'lucide-react-native/icons/library-big';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import { StyleSheet } from 'react-native';
 
 import type { Catalog } from '../../../data/catalog/catalog-repository';
 import { useFormatters } from '../../../i18n/i18n-provider';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
 import { CatalogStatus } from './catalog-status';
 import { SearchPage } from './search-page';
 
@@ -53,6 +56,13 @@ export function SearchStart({ catalog, term, onBrowse }: SearchStartProps) {
           onPress={() => router.navigate('/import-rooms')}
         />
       </ListGroup>
+      <Text variant="caption" color="textSecondary" style={styles.footnote}>
+        {t('catalog.start.twinsNote')}
+      </Text>
     </SearchPage>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+});
