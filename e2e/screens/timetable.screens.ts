@@ -57,13 +57,28 @@ export const states: ScreenStates = {
   overlap: {
     route: '/',
     typicalWeek: true,
-    registrations: [{ code: 'FG20204' }, { code: 'FA01511', catalogStatus: 'removed' }],
+    registrations: [{ code: 'FG20204' }],
     events: [
       {
         title: '中間試験',
         recurrence: { kind: 'once', date: '2027-01-28' },
         startTime: '12:15',
         endTime: '13:30',
+      },
+    ],
+  },
+  'removed-course': {
+    route: '/',
+    registrations: [
+      {
+        code: 'GB40601',
+        catalogStatus: 'removed',
+        course: { id: '2026:GB40699', code: 'GB40699' },
+      },
+      {
+        code: '31LA012',
+        catalogStatus: 'removed',
+        course: { id: '2026:31LA099', code: '31LA099' },
       },
     ],
   },

@@ -88,10 +88,11 @@ export function createCourseFormatters(
     return key ? t(key) : label;
   }
 
-  /** `秋C 火3,4・金3,4`, `Fall C Intensive`. */
+  /** `秋C 火3,4・金3,4`, `Fall C · Intensive`. */
   function formatSchedule({ terms, slots, nonWeeklyLabels }: CourseSchedule): string {
     const meetings = joinParts([formatSlots(slots), ...nonWeeklyLabels.map(formatNonWeeklyLabel)]);
-    return [formatTerms(terms), meetings].filter(Boolean).join(' ') || t('format.noSchedule');
+    const separator = slots.length > 0 ? ' ' : t('format.nonWeeklySeparator');
+    return [formatTerms(terms), meetings].filter(Boolean).join(separator) || t('format.noSchedule');
   }
 
   function formatSchedules(schedules: readonly CourseSchedule[]): string {

@@ -16,9 +16,9 @@ it.each([
   [
     buildSchedule(['spring_C', 'fall_A'], {}, ['集中']),
     '春C 秋A 集中',
-    'Spring C, Fall A Intensive',
+    'Spring C, Fall A · Intensive',
   ],
-  [buildSchedule(['summer_break'], {}, ['NT']), '夏休み NT', 'Summer break NT'],
+  [buildSchedule(['summer_break'], {}, ['NT']), '夏休み NT', 'Summer break · NT'],
   [buildSchedule([], {}), '曜時限なし', 'No fixed slot'],
 ])('formats schedule %#', (schedule, expectedJapanese, expectedEnglish) => {
   expect([japanese.formatSchedule(schedule), english.formatSchedule(schedule)]).toEqual([
@@ -35,6 +35,13 @@ it.each([
   expect([japanese.formatDateRange(range), english.formatDateRange(range)]).toEqual([
     expectedJapanese,
     expectedEnglish,
+  ]);
+});
+
+it('formats a month', () => {
+  expect([japanese.formatMonth('2025-08-11'), english.formatMonth('2025-08-11')]).toEqual([
+    '8月',
+    'Aug',
   ]);
 });
 

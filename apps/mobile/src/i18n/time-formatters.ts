@@ -43,6 +43,11 @@ export function createTimeFormatters(t: TFunction, isDeviceInJapan: boolean) {
     return t('format.shortDate', getDateParts(date));
   }
 
+  /** `1月`, `Jan`. */
+  function formatMonth(date: LocalDate): string {
+    return t('format.month', getDateParts(date));
+  }
+
   /** `1月26日`, `Jan 26`. */
   function formatMonthDay(date: LocalDate): string {
     return t('format.monthDay', getDateParts(date));
@@ -94,6 +99,7 @@ export function createTimeFormatters(t: TFunction, isDeviceInJapan: boolean) {
     formatWeekday,
     formatDate,
     formatShortDate,
+    formatMonth,
     formatMonthDay,
     formatDateRange,
     formatRelativeDate,

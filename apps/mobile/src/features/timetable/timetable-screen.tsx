@@ -52,7 +52,9 @@ export function TimetableScreen() {
         </WeekSwipe>
         {resetLabel !== null && <WeekResetButton label={resetLabel} onPress={resetWeek} />}
       </View>
-      <UnscheduledStrip term={term} />
+      <View style={styles.footer}>
+        <UnscheduledStrip term={term} />
+      </View>
       <TermPickerSheet isOpen={isTermPickerOpen} onClose={() => setIsTermPickerOpen(false)} />
     </TabScreen>
   );
@@ -61,4 +63,5 @@ export function TimetableScreen() {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   week: { flex: 1 },
+  footer: { minHeight: SPACING.xs },
 });

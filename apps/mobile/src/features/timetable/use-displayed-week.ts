@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useCalendars } from '../../data/calendar/calendar-hooks';
 import { useToday } from '../../data/device-hooks';
 import { useFormatters } from '../../i18n/i18n-provider';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 
 type DisplayedWeek = {
   weekStart: LocalDate;
@@ -22,8 +23,9 @@ type DisplayedWeek = {
 };
 
 export function useDisplayedWeek(term: AcademicTerm): DisplayedWeek {
-  const { t, joinParts, formatDate, formatDateRange, formatMonthDay, formatAcademicYear } =
-    useFormatters();
+  const formatters = useFormatters();
+  const { t, joinParts, formatMonthDay } = formatters;
+  const isNarrow = useIsNarrow();
   const calendars = useCalendars();
   const today = useToday();
   const initialWeekStart = getInitialWeekStart(calendars, term, today);
@@ -36,6 +38,7 @@ export function useDisplayedWeek(term: AcademicTerm): DisplayedWeek {
   const calendar = resolveCalendar(calendars, term.academicYear);
   const termRange = getTermRange(calendar, term.term);
   const weekNumber = getWeekNumber(termRange, weekStart);
+  const isOtherYear = term.academicYear !== getAcademicYear(today);
 
   /** One note fits beside the dates on a narrow phone, so the most important one is returned. */
   function getNote(): string | null {
@@ -47,9 +50,16 @@ export function useDisplayedWeek(term: AcademicTerm): DisplayedWeek {
     return t('timetable.weekNumber', { weekNumber: String(weekNumber) });
   }
 
+  function describeDates(): string {
+    // The year leaves no width for a range. The grid's header shows the days of the month.
+    if (isOtherYear && isNarrow) return formatters.formatMonth(weekStart);
+    if (isDateInRange(today, week)) return formatters.formatDate(today);
+    return formatters.formatDateRange(week);
+  }
+
   const description = joinParts([
-    term.academicYear !== getAcademicYear(today) && formatAcademicYear(term.academicYear),
-    isDateInRange(today, week) ? formatDate(today) : formatDateRange(week),
+    isOtherYear && formatters.formatAcademicYear(term.academicYear),
+    describeDates(),
     getNote(),
   ]);
 

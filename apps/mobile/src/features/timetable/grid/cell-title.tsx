@@ -4,6 +4,7 @@ import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import type { ColorName } from '../../../ui/theme';
 import { TEXT_VARIANTS } from '../../../ui/tokens';
+import { useIsSmallScreen } from '../../../ui/use-is-narrow';
 
 const MAX_TITLE_SCALE = 1.2;
 const SMALL_FONT_SIZE = 10;
@@ -25,12 +26,19 @@ function splitLines(title: string, lineCount: number): string[] {
   return [...lines, line];
 }
 
-type Props = { title: string; color: ColorName; maxHeight: number; isNarrow: boolean };
+type Props = {
+  title: string;
+  color: ColorName;
+  maxHeight: number;
+  /** The cell shares its column with an overlapping one. */
+  isSplit: boolean;
+};
 
-export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
+export function CellTitle({ title, color, maxHeight, isSplit }: Props) {
   const isLatin = LATIN_TITLE_PATTERN.test(title);
   const { fontSize, lineHeight } = TEXT_VARIANTS.badge;
-  const size = isLatin || isNarrow ? SMALL_FONT_SIZE : fontSize;
+  const isSmallScreen = useIsSmallScreen();
+  const size = isLatin || isSplit || isSmallScreen ? SMALL_FONT_SIZE : fontSize;
   const textScale = Math.min(useTextScale(), MAX_TITLE_SCALE);
   const scaledLineHeight = Math.round((size * textScale * lineHeight) / fontSize);
   const lineCount = Math.max(1, Math.floor(maxHeight / scaledLineHeight));
@@ -38,9 +46,11 @@ export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
 
   if (!isLatin) {
     return (
-      <Text {...textProps} numberOfLines={lineCount}>
-        {title}
-      </Text>
+      <View style={styles.paragraph}>
+        <Text {...textProps} numberOfLines={lineCount}>
+          {title}
+        </Text>
+      </View>
     );
   }
   // One Text would break a word that is wider than the cell at an arbitrary letter.
@@ -56,6 +66,7 @@ export function CellTitle({ title, color, maxHeight, isNarrow }: Props) {
 }
 
 const styles = StyleSheet.create({
+  paragraph: { marginRight: -3 },
   lines: { marginLeft: -1, marginRight: -3 },
   line: { letterSpacing: -0.3 },
 });

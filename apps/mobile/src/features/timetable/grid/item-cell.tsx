@@ -7,15 +7,15 @@ import { View } from 'react-native';
 import { useFormatters } from '../../../i18n/i18n-provider';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
-import { Text } from '../../../ui/text';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
+import { CELL_DETAIL_HEIGHT, CellDetail } from './cell-detail';
 import { CellTitle } from './cell-title';
 import type { RowLayout } from './grid-layout';
 import { summarizeItem } from './item-summary';
 
 const CELL_PADDING = 4;
-const FOOTER_ROW_HEIGHT = 17;
+const MARKER_SIZE = 16;
 
 type Props = {
   cell: GridCell;
@@ -39,11 +39,11 @@ export function ItemCell({ cell, date, layout, isDayDimmed, onPress }: Props) {
   const isOffPattern = !isEvent && isDayDimmed;
   const isDimmed = isCanceled || isOffPattern;
   const detail = isCanceled ? t('timetable.agenda.canceled') : summary.detail;
-  const isShared = cell.laneCount > 1;
-  const textColor = isDimmed ? 'textSecondary' : isEvent ? 'text' : hue;
+  const isSplit = cell.laneCount > 1;
+  const hueTextColor = isDimmed ? 'textSecondary' : hue;
 
   const eventTitles = cell.overlappingEvents.map((event) => event.title).join(', ');
-  const label = [
+  const labelParts = [
     formatWeekday(getWeekday(date), 'long'),
     formatPeriods(cell),
     title,
@@ -52,19 +52,21 @@ export function ItemCell({ cell, date, layout, isDayDimmed, onPress }: Props) {
     notice,
     eventTitles && t('timetable.alsoEvents', { titles: eventTitles }),
   ];
-  const visibleDetail = isShared ? null : detail;
-  const titleHeight = layout.height - 2 * CELL_PADDING - (visibleDetail ? FOOTER_ROW_HEIGHT : 0);
+  const visibleDetail = isSplit ? null : detail;
+  const hasMarker = notice !== null || cell.overlappingEvents.length > 0;
+  const footerHeight = (visibleDetail ? CELL_DETAIL_HEIGHT : 0) + (hasMarker ? MARKER_SIZE : 0);
+  const titleHeight = layout.height - 2 * CELL_PADDING - footerHeight;
 
   return (
     <Pressable
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(cell)}
       style={[
         styles.cell,
         layout,
         {
           left: `${(100 * cell.laneIndex) / cell.laneCount}%`,
-          width: `${100 / cell.laneCount - (isShared ? 2 : 0)}%`,
+          width: `${100 / cell.laneCount - (isSplit ? 2 : 0)}%`,
         },
       ]}
     >
@@ -75,23 +77,16 @@ export function ItemCell({ cell, date, layout, isDayDimmed, onPress }: Props) {
           isDimmed && styles.dimmed,
         ]}
       />
-      <CellTitle title={title} color={textColor} maxHeight={titleHeight} isNarrow={isShared} />
+      <CellTitle
+        title={title}
+        color={isEvent ? 'text' : hueTextColor}
+        maxHeight={titleHeight}
+        isSplit={isSplit}
+      />
       {visibleDetail !== null && (
-        <View style={[styles.detail, isEvent && { backgroundColor: tint.fill }]}>
-          <Text
-            variant="badge"
-            size={10}
-            color={isDimmed ? textColor : hue}
-            maxScale={1.1}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-          >
-            {visibleDetail}
-          </Text>
-        </View>
+        <CellDetail text={visibleDetail} color={hueTextColor} fillHue={isEvent ? hue : null} />
       )}
-      {(notice !== null || cell.overlappingEvents.length > 0) && (
+      {hasMarker && (
         <View style={[styles.marker, notice !== null && styles.noticeMarker]}>
           <Icon
             icon={notice ? CircleAlertIcon : CalendarClockIcon}
@@ -105,7 +100,7 @@ export function ItemCell({ cell, date, layout, isDayDimmed, onPress }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     position: 'absolute',
     justifyContent: 'space-between',
@@ -116,19 +111,12 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   fill: { position: 'absolute', inset: 0, borderRadius: RADII.cell },
   outline: { borderWidth: 1.5, backgroundColor: colors.surface },
   dimmed: { opacity: 0.45 },
-  detail: {
-    alignItems: 'center',
-    marginHorizontal: -2,
-    paddingVertical: 1,
-    borderRadius: 7,
-    backgroundColor: `${colors.surface}${colorScheme === 'dark' ? '80' : 'B3'}`,
-  },
   marker: {
     position: 'absolute',
-    bottom: FOOTER_ROW_HEIGHT + CELL_PADDING,
+    bottom: CELL_DETAIL_HEIGHT + 2,
     right: 2,
-    width: 18,
-    height: 18,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.capsule,
