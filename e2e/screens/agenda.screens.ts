@@ -15,6 +15,7 @@ export const states: ScreenStates = {
     now: '2027-01-26T09:20',
     settings: { homeStopName: 'つくばセンター' },
   },
+  'notice-offer': { route: '/agenda', typicalWeek: true, notificationPermission: 'undetermined' },
   'substitute-day': { route: '/agenda', typicalWeek: true, now: '2027-01-13T08:10' },
   'tight-transfer': {
     route: '/agenda?date=2027-01-28',

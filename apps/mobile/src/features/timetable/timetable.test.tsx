@@ -230,6 +230,16 @@ describe('agenda', () => {
     expect(screen.getByRole('button', { name: /Band practice/ })).toBeVisible();
   });
 
+  it('offers the notification permission to a student who was never asked', async () => {
+    const services = createTestServices();
+    services.notifications.permission = 'undetermined';
+    const { user } = await renderApp({ services, path: '/agenda', registrations: [registration] });
+
+    await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+
+    await waitFor(() => expect(services.notifications.promptCount).toBe(1));
+  });
+
   it('lists the registration deadline', async () => {
     await renderApp({ path: '/agenda?date=2027-01-15' });
 
@@ -257,7 +267,7 @@ describe('agenda', () => {
       settings: { homeStopName: 'つくばセンター' },
     });
 
-    const name = /11:50.*Campus Loop, counterclockwise.*Get off at .+, then walk \d+ min/;
+    const name = /11:50.*Campus Loop, counterclockwise.*To .+ · \d+ min walk/;
     expect(await screen.findByRole('button', { name })).toBeVisible();
   });
 

@@ -67,6 +67,11 @@ export const timetableText = defineText({
       due: 'Due',
       registrationDeadline: '{{term}} registration closes',
       openTwins: 'Check your courses on TWINS',
+      noticeOffer: {
+        title: 'Never miss a substitute day',
+        message: 'Get a notice the evening before.',
+        allow: 'Turn on',
+      },
       showMore: 'Show two more weeks',
       tightTransfer: {
         walk: '{{travelMinutes}} min on foot, {{breakMinutes}} min break',
@@ -139,6 +144,11 @@ export const timetableText = defineText({
       due: '締め切り',
       registrationDeadline: '{{term}}の履修登録期限',
       openTwins: 'TWINS で登録内容を確認',
+      noticeOffer: {
+        title: '振替授業を忘れずに',
+        message: '前日の夜に通知します。',
+        allow: 'オンにする',
+      },
       showMore: 'さらに2週間分を表示',
       tightTransfer: {
         walk: '徒歩で約{{travelMinutes}}分・休み時間は{{breakMinutes}}分',

@@ -7,7 +7,7 @@ export const travelText = defineText({
     disrupted: 'No bus will be in time',
     bus: 'Bus',
     departs: 'Departs',
-    alighting: 'Get off at {{stop}}, then walk {{walkMinutes}} min',
+    alighting: 'To {{stop}} · {{walkMinutes}} min walk',
     chooseHomeStop: 'Choose your home stop',
     chooseHomeStopHint: 'See which bus gets you to class',
     leaveTitle: 'Time to leave',

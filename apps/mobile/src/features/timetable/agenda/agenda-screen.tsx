@@ -20,6 +20,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { QueryState } from '../../../ui/query-state';
 import { StackScreen } from '../../../ui/stack-screen';
 import { AgendaDaySection } from './agenda-day-section';
+import { CalendarNoticeBanner } from './calendar-notice-banner';
 
 const PAGE_DAY_COUNT = 14;
 
@@ -54,6 +55,7 @@ export function AgendaScreen() {
         />
       }
     >
+      <CalendarNoticeBanner />
       <QueryState query={assignmentsQuery}>
         {(assignments) => <AgendaDays startDate={startDate} assignments={assignments} />}
       </QueryState>
