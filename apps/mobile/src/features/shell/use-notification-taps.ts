@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../data/app-context-hooks';
 
 // Navigating to a tab from a screen above the tabs would push a second tab navigator.
-const TAB_PATHS = ['/', '/deadlines'];
+const TAB_PATHS = ['/', '/deadlines', '/bus', '/food', '/more'];
 
 /** Opens the route of each tapped notification, including the one that launched the app. */
 export function useNotificationTaps(): void {
