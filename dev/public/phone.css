@@ -52,6 +52,11 @@ body {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .status-bar {
   position: fixed;
   z-index: 10000;

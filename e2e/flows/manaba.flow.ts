@@ -39,5 +39,5 @@ test('a student relinks after a password change', async ({ page }) => {
   await pressButton(page, 'Sign in again');
 
   await expect(page.getByText('Synced just now')).toBeVisible();
-  await expect(page.getByText('manaba didn’t accept your password')).toBeHidden();
+  await expect(page.getByText('Can’t sign in to manaba')).toBeHidden();
 });

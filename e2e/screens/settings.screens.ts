@@ -18,5 +18,13 @@ export const states: ScreenStates = {
     route: '/settings',
     steps: ({ tap }) => tap('すべてのデータを削除', 'Clear all data'),
   },
+  cleared: {
+    route: '/settings',
+    steps: async ({ tap, waitForText }) => {
+      await tap('すべてのデータを削除', 'Clear all data');
+      await tap('削除する', 'Clear');
+      await waitForText('すべてのデータを削除しました', 'All data cleared');
+    },
+  },
   'privacy-and-licences': { route: '/privacy' },
 };

@@ -10,6 +10,7 @@ import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import type { Tint } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
+import { useIsNarrow } from '../ui/use-is-narrow';
 
 type AssignmentSummaryProps = {
   assignment: Assignment;
@@ -32,6 +33,7 @@ export function AssignmentSummary({
   status,
 }: AssignmentSummaryProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { title, source, completedAt } = assignment;
   const isDone = completedAt !== null;
 
@@ -54,7 +56,7 @@ export function AssignmentSummary({
             {title}
           </Text>
           {(courseTitle !== null || source === 'lms') && (
-            <View style={styles.badges}>
+            <View style={[styles.badges, isNarrow && styles.wrappedBadges]}>
               {courseTitle !== null && <Badge label={courseTitle} tint={tint} />}
               {source === 'lms' && (
                 <View>
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
   titles: { gap: SPACING.xs },
   flexibleTitles: { flex: 1 },
   badges: { flexDirection: 'row', gap: 6 },
+  wrappedBadges: { flexWrap: 'wrap', rowGap: SPACING.xs },
   trailingStatus: { alignItems: 'flex-end' },
 });

@@ -7,6 +7,9 @@ import type { IconComponent } from './icon';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
+const LINE_PADDING = SPACING.sm;
+const LABEL_PADDING = 9;
+
 type FieldRowProps = { icon: IconComponent; label: string; error?: string; children: ReactNode };
 
 /** A labelled row of controls, which wrap below the label when they do not fit beside it. */
@@ -16,7 +19,7 @@ export function FieldRow({ icon, label, error, children }: FieldRowProps) {
       <FieldIcon
         icon={icon}
         color={error === undefined ? 'textSecondary' : 'danger'}
-        topOffset={18}
+        topOffset={LINE_PADDING + LABEL_PADDING}
       />
       <View style={styles.column}>
         <View style={styles.line}>
@@ -38,10 +41,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    minHeight: 56,
-    paddingVertical: SPACING.sm,
+    paddingVertical: LINE_PADDING,
   },
-  label: { paddingVertical: 7 },
+  label: { paddingVertical: LABEL_PADDING },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

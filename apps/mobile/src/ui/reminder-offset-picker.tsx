@@ -32,7 +32,7 @@ export function ReminderOffsetPicker({ title, value, onChange }: ReminderOffsetP
 
   return (
     <Section
-      title={title ?? t('common.reminders')}
+      title={title ?? t('common.reminderPickerTitle')}
       detail={`${value.length} / ${MAX_REMINDER_OFFSET_COUNT}`}
       footnote={
         isAtLimit ? t('common.reminderLimit', { maxCount: MAX_REMINDER_OFFSET_COUNT }) : undefined
@@ -45,7 +45,8 @@ export function ReminderOffsetPicker({ title, value, onChange }: ReminderOffsetP
             return (
               <Chip
                 key={offset}
-                label={t(`common.reminderOffset.${offset}`)}
+                label={t(`common.reminderOffsetShort.${offset}`)}
+                accessibilityLabel={t(`common.reminderOffset.${offset}`)}
                 hasCheckMark
                 isSelected={isSelected}
                 isDisabled={isAtLimit && !isSelected}

@@ -28,6 +28,7 @@ export function StackScreen({
 }: StackScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isTitleWide = isTitleSingleLine || !action;
 
   const header = (
     <View style={styles.header}>
@@ -45,7 +46,7 @@ export function StackScreen({
           align="center"
           numberOfLines={isTitleSingleLine ? 1 : 2}
           maxScale={1.3}
-          style={isTitleSingleLine ? styles.singleLineTitle : styles.title}
+          style={isTitleWide ? styles.wideTitle : styles.title}
         >
           {title}
         </Text>
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
   trailingSide: { justifyContent: 'flex-end' },
   action: { flexDirection: 'row', gap: SPACING.sm },
   title: { maxWidth: '44%' },
-  singleLineTitle: { maxWidth: '62%' },
+  wideTitle: { maxWidth: '62%' },
 });

@@ -55,7 +55,7 @@ export function TextField({
             {label}
           </Text>
         )}
-        <View style={styles.inputLine}>
+        <View style={[styles.inputLine, error !== undefined && styles.lineAboveError]}>
           <TextInput
             aria-label={label}
             placeholder={isLabelVisible ? undefined : label}
@@ -67,11 +67,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[
-              styles.input,
-              inputProps.multiline && styles.multilineInput,
-              error !== undefined && styles.inputAboveError,
-            ]}
+            style={[styles.input, inputProps.multiline && styles.multilineInput]}
             {...inputProps}
           />
           {lengthLimit !== undefined && (
@@ -105,5 +101,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
     textAlignVertical: 'top',
   },
-  inputAboveError: { marginBottom: -SPACING.md },
+  lineAboveError: { marginBottom: -SPACING.md },
 });

@@ -11,6 +11,8 @@ export type ToastContent = {
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
   isError?: boolean;
+  /** `top` keeps the toast off a screen's main buttons. Defaults to the host's position. */
+  position?: 'top';
 };
 
 let visibleToast: ToastContent | null = null;
@@ -33,6 +35,7 @@ function displayToast(content: ToastContent): void {
   Toast.show({
     type: 'message',
     props: content,
+    position: content.position,
     visibilityTime: isExtended ? EXTENDED_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS,
     onHide: showNextToast,
   });

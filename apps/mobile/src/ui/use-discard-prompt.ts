@@ -1,34 +1,25 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './confirm';
 import { goBack } from './go-back';
+import { useConfirmDiscard } from './use-confirm-discard';
 
 /**
  * Asks before any navigation removes the screen while `isDirty` is true.
  * Returns a function that closes the screen without asking, for use after a save or a delete.
  */
 export function useDiscardPrompt(isDirty: boolean): () => void {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
 
-  async function confirmDiscard(repeatNavigation: () => void) {
-    const isConfirmed = await confirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function confirmNavigation(repeatNavigation: () => void) {
+    if (!(await confirmDiscard())) return;
     setIsClosing(true);
     repeatNavigation();
   }
 
   const disablePrevention = usePreventRemove(isDirty && !isClosing, ({ repeat }) => {
-    void confirmDiscard(repeat);
+    void confirmNavigation(repeat);
   });
 
   return function closeWithoutPrompt() {

@@ -45,7 +45,7 @@ it('acceptance check 8: after a password change, the next sync sets auth_failed 
 
   await pullToRefresh();
 
-  expect(await screen.findByText('manaba didn’t accept your password')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t sign in to manaba')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Relink' })).toBeOnTheScreen();
   expect(await readLmsLink(manaba.context.personalDatabase)).toMatchObject({
     syncState: 'auth_failed',

@@ -59,7 +59,7 @@ describe('saving', () => {
 
   it('stores the tapped date after a switch to one date', async () => {
     const { context, user } = await renderTitledEvent();
-    await user.press(screen.getByRole('radio', { name: 'One date' }));
+    await user.press(screen.getByRole('radio', { name: 'Once' }));
 
     await saveEvent();
 

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
-    boxShadow: `0 14px 32px ${tints.violet.base}2E`,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 14px 32px ${tints.violet.base}2E`,
   },
   courseCard: { transform: [{ rotate: '-4deg' }] },
   busCard: { alignSelf: 'flex-end', transform: [{ rotate: '3deg' }] },

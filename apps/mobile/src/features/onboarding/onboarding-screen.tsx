@@ -21,6 +21,8 @@ import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { FeatureCards } from './feature-cards';
 
 const MIN_ILLUSTRATED_HEIGHT = 660;
+/** Beyond this scale the subtitle wraps between its own line breaks. */
+const MAX_CAPTION_SCALE = 1.3;
 
 /** The screen to open above the timetable. */
 type NextPath = '/lms-link' | '/backup' | null;
@@ -77,16 +79,21 @@ export function OnboardingScreen() {
     >
       {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText && <FeatureCards />}
       <View style={styles.introduction}>
-        <Text role="heading" variant="screenTitle" size={32}>
+        <Text role="heading" variant="screenTitle" size={32} maxScale={1.2}>
           {t('onboarding.title')}
         </Text>
-        <Text color="textSecondary" size={16}>
+        <Text color="textSecondary" size={16} maxScale={MAX_CAPTION_SCALE}>
           {t('onboarding.subtitle')}
         </Text>
       </View>
       <View style={styles.privacy}>
         <Icon icon={ShieldCheckIcon} size={15} color="textSecondary" />
-        <Text variant="secondary" color="textSecondary" style={styles.privacyText}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          maxScale={MAX_CAPTION_SCALE}
+          style={styles.privacyText}
+        >
           {t('onboarding.privacy')}
         </Text>
       </View>

@@ -37,7 +37,7 @@ export function DataSection() {
     clearMutation.mutate(undefined, {
       onSuccess: () => {
         router.dismissTo('/');
-        showToast({ message: t('settings.data.cleared') });
+        showToast({ message: t('settings.data.cleared'), position: 'top' });
       },
     });
   }

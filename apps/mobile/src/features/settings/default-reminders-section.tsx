@@ -31,6 +31,7 @@ function DefaultRow({ settingKey, icon }: (typeof DEFAULT_ROWS)[number]) {
   const [isOpen, setIsOpen] = useState(false);
   const [selectedOffsets, setSelectedOffsets] = useState(offsets);
   const title = t(`settings.defaults.${settingKey}`);
+  const offsetList = joinParts(offsets.map((offset) => t(`common.reminderOffsetShort.${offset}`)));
 
   function openSheet(): void {
     setSelectedOffsets(offsets);
@@ -49,8 +50,9 @@ function DefaultRow({ settingKey, icon }: (typeof DEFAULT_ROWS)[number]) {
         icon={icon}
         title={title}
         value={
-          joinParts(offsets.map((offset) => t(`common.reminderOffset.${offset}`))) ||
-          t('common.none')
+          offsets.length > 0
+            ? t('settings.defaults.summary', { offsets: offsetList })
+            : t('common.none')
         }
         onPress={openSheet}
       />

@@ -40,7 +40,7 @@ export const assignmentsText = defineText({
       justNow: 'Synced just now',
       minutesAgo: 'Synced {{count}} min ago',
       at: 'Last sync: {{dateTime}}',
-      relinkTitle: 'manaba didn’t accept your password',
+      relinkTitle: 'Can’t sign in to manaba',
       relinkMessage: 'Syncing is paused until you link again.',
       relink: 'Relink',
       pausedTitle: 'Syncing is paused',

@@ -20,7 +20,7 @@ export const eventsText = defineText({
     },
     examName: '{{course}} exam',
     recurrence: 'Repeat',
-    once: 'One date',
+    once: 'Once',
     weekly: 'Weekly',
     date: 'Date',
     slot: 'Slot',

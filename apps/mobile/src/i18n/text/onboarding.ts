@@ -3,7 +3,7 @@ import { defineText } from '../define-text';
 export const onboardingText = defineText({
   en: {
     title: 'Classes, buses\nand deadlines.',
-    subtitle: 'Your day at the University of Tsukuba, all in one app.',
+    subtitle: 'Life at the University of Tsukuba,\nall in one app.',
     privacy: 'Your data stays on this phone',
     link: 'Link LMS account (manaba)',
     guest: 'Continue as guest',

@@ -26,13 +26,14 @@ export const settingsText = defineText({
       denied: 'Off',
       undetermined: 'Not asked yet',
       exactAlarms: 'Allow exact timing',
-      exactAlarmsHint: 'Without it, Android can deliver reminders late.',
+      exactAlarmsHint: 'Otherwise reminders can be late',
       calendarNotices: 'Calendar notices',
       calendarNoticesHint: 'The evening before a substitute day or a registration deadline',
       calendarNoticesNeedPermission: 'Allow notifications to get these',
     },
     defaults: {
       title: 'Default reminders',
+      summary: '{{offsets}} before',
       footnote: 'These apply to items that you add from now on.',
       courseReminderOffsets: 'Courses',
       eventReminderOffsets: 'Events',
@@ -47,8 +48,8 @@ export const settingsText = defineText({
       leaveReminderHint: '10 minutes before the last bus for your first class',
       leaveReminderNeedsStop: 'Choose a home stop first',
       mode: 'Between classes',
-      walk: 'On foot',
-      bicycle: 'By bicycle',
+      walk: 'Walking',
+      bicycle: 'Cycling',
     },
     data: {
       title: 'Your data',
@@ -63,7 +64,7 @@ export const settingsText = defineText({
       clearConfirm: 'Clear',
       cleared: 'All data cleared',
     },
-    unofficial: 'This is an unofficial app. It is not affiliated with the University of Tsukuba.',
+    unofficial: 'This is an unofficial app,\nnot affiliated with the University of Tsukuba.',
     version: 'Version {{version}}',
     privacy: {
       title: 'Privacy',
@@ -121,6 +122,7 @@ export const settingsText = defineText({
     },
     defaults: {
       title: 'リマインダーの初期設定',
+      summary: '{{offsets}}',
       footnote: 'これから追加するものに使われます。',
       courseReminderOffsets: '授業',
       eventReminderOffsets: '予定',
