@@ -6,7 +6,7 @@ function createRoomState(room: string): ScreenState {
 
 // The map mounts only after the buildings are read, which can be after the first idle frame.
 const waitForStop: ScreenState['steps'] = ({ waitForText }) =>
-  waitForText('最寄りのバス停', 'Nearest bus stop');
+  waitForText('最寄りのバス停', 'Nearest stop');
 
 export const states: ScreenStates = {
   located: { ...createRoomState('3A402'), steps: waitForStop },

@@ -16,6 +16,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/text-scale';
 import { SPACING } from '../../ui/tokens';
 import { RoomMap } from './room-map';
 
@@ -23,6 +24,7 @@ export function LocatedRoomView({ room }: { room: LocatedRoom }) {
   const { building, floor, name } = room;
   const { device } = useServices();
   const { t, language } = useFormatters();
+  const isLargeText = useIsLargeText();
   const settingsMutation = useAppMutation(updateSettings);
   const stopGroups = useBusScheduleQuery().data?.stopGroups;
   const stop = stopGroups ? findNearestStop(stopGroups, building) : null;
@@ -56,7 +58,7 @@ export function LocatedRoomView({ room }: { room: LocatedRoom }) {
               subtitle={t('rooms.nearestStop', {
                 minutes: getTravelMinutes(stop, building, 'walk'),
               })}
-              leading={<IconTile icon={BusIcon} tint="teal" />}
+              leading={!isLargeText && <IconTile icon={BusIcon} tint="teal" />}
               onPress={() => openStop(stop)}
             />
           )}

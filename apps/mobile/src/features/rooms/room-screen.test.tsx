@@ -26,13 +26,13 @@ it('names the floor', async () => {
 it('names the nearest stop with its walking time', async () => {
   await renderRoom('3A204');
 
-  expect(await screen.findByRole('button', { name: /Area 3.*4 min on foot/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Area 3.*4 min walk/ })).toBeOnTheScreen();
 });
 
 it('opens the nearest stop in the Bus tab', async () => {
   const { user, context } = await renderRoom('3A204');
 
-  await user.press(await screen.findByRole('button', { name: /Nearest bus stop/ }));
+  await user.press(await screen.findByRole('button', { name: /Nearest stop/ }));
 
   expect(await screen.findByRole('tab', { name: 'Bus', selected: true })).toBeOnTheScreen();
   expect((await readSettings(context.personalDatabase)).selectedStopName).toBe('第三エリア前');

@@ -125,7 +125,7 @@ export const lmsText = defineText({
     problem: {
       auth_failed: {
         title: 'ID かパスワードが違います',
-        message: '何度も間違えるとアカウントがロックされることがあります。よく確認してください。',
+        message: '入力内容をよく確認してください。\n何度も間違えるとロックされることがあります。',
       },
       unreachable: {
         title: 'manaba につながりません',

@@ -4,14 +4,14 @@ export const roomsText = defineText({
   en: {
     title: 'Room location',
     floor: 'Floor {{floor}}',
-    nearestStop: 'Nearest bus stop · {{minutes}} min on foot',
+    nearestStop: 'Nearest stop · {{minutes}} min walk',
     directions: 'Directions',
     mapFailed: 'The map couldn’t load',
     unknown: '“{{room}}” isn’t on the map',
-    unknownHint: 'Rooms written as a building and a number, like 3A204, can be shown.',
+    unknownHint: 'The map finds rooms written like 3A204.',
     noRoom: 'No room is set',
     downloadFailed: 'Couldn’t load the buildings',
-    downloadHint: 'Connect once, and rooms can be found offline from then on.',
+    downloadHint: 'Once loaded, they work offline.',
   },
   ja: {
     title: '教室の場所',

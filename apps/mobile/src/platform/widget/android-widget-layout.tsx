@@ -20,6 +20,8 @@ const TITLE_LINE_HEIGHT = 21;
 const BADGE_HEIGHT = 23;
 const ROW_HEIGHT = 41;
 const CORNER_RADIUS = 22;
+// In characters. A location such as 中央図書館 2階 needs a smaller size than a room number.
+const MAX_LARGE_TEXT_LENGTH = 6;
 
 const ICON_PATHS = {
   no_classes: 'M20 14.5A8.5 8.5 0 1 1 9.5 4a7 7 0 0 0 10.5 10.5ZM18 3v5M15.5 5.5h5',
@@ -67,8 +69,7 @@ function ItemPanel({ item, height }: { item: ItemViewModel; height: number }) {
   const substituteText = isCompact ? null : item.substituteText;
   const titleHeight = height - ITEM_FIXED_HEIGHT - (substituteText ? BADGE_HEIGHT : 0);
   const titleLineCount = Math.max(1, Math.floor(titleHeight / TITLE_LINE_HEIGHT));
-  // A place such as 中央図書館 2階 needs a smaller size than a room number.
-  const primarySize = isCompact || item.primaryText.length > 6 ? 18 : 26;
+  const primarySize = isCompact || item.primaryText.length > MAX_LARGE_TEXT_LENGTH ? 18 : 26;
   return (
     <FlexWidget
       style={{
