@@ -7,8 +7,13 @@ function seedAddedExam(exam: { id: string; code: string; startsAt: string }): Sc
   const { id, code, startsAt } = exam;
   const courseId = `2026:${code}`;
   const storedExam = {
-    ...{ id, courseId, startsAt },
-    ...{ academicYear: 2026, term: 'fall_C', durationMin: 75, room: '3A202' },
+    id,
+    courseId,
+    startsAt,
+    academicYear: 2026,
+    term: 'fall_C',
+    durationMin: 75,
+    room: '3A202',
   };
   return {
     ...typical,
@@ -18,6 +23,9 @@ function seedAddedExam(exam: { id: string; code: string; startsAt: string }): Sc
         kind: 'exam',
         courseId,
         examId: id,
+        startTime: '12:15',
+        endTime: '13:30',
+        location: storedExam.room,
         recurrence: { kind: 'once', date: startsAt.slice(0, 10) },
       },
     ],

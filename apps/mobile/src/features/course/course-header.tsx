@@ -6,8 +6,14 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, getTintTextColor, type Tint } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 
-const LONG_TITLE_LENGTH = 22;
+const LONG_TITLE_WIDTH = 22;
 const LONG_TITLE_FONT_SIZE = 22;
+const FULL_WIDTH_PATTERN = /[\u3000-\uff60]/g;
+
+/** Measures in half-width characters, so a kana or a kanji counts as two. */
+function getTextWidth(text: string): number {
+  return text.length + (text.match(FULL_WIDTH_PATTERN)?.length ?? 0);
+}
 
 type CourseHeaderProps = {
   course: Course;
@@ -43,7 +49,7 @@ export function CourseHeader({ course, schedules, tint, isManual = false }: Cour
       <Text
         role="heading"
         variant="screenTitle"
-        size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_FONT_SIZE : undefined}
+        size={getTextWidth(title) > LONG_TITLE_WIDTH ? LONG_TITLE_FONT_SIZE : undefined}
         color={color}
       >
         {title}

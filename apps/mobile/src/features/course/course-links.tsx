@@ -2,7 +2,7 @@ import type { Course } from '@campus/domain/courses/course';
 import { getSyllabusUrl, TWINS_URL } from '@campus/domain/courses/course-links';
 import { router } from 'expo-router';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function CourseLinks({ course, room, isManual = false }: CourseLinksProps
         />
       )}
       <LinkTile
-        icon={GraduationCapIcon}
+        icon={LandmarkIcon}
         label={t('course.twins')}
         onPress={() => void device.openInAppBrowser(TWINS_URL)}
       />

@@ -5,6 +5,7 @@ import { useRegistration } from '../../data/registrations/registration-hooks';
 import { QueryState } from '../../ui/query-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { CourseNotFound } from './course-not-found';
+import { CourseSkeleton } from './course-skeleton';
 import { RegisteredCourse } from './registered-course';
 import { UnregisteredCourse } from './unregistered-course';
 
@@ -20,7 +21,9 @@ function CatalogCourse({ courseId }: { courseId: string }) {
   if (courseQuery.data) return <UnregisteredCourse course={courseQuery.data} />;
   return (
     <StackScreen>
-      <QueryState query={courseQuery}>{() => <CourseNotFound />}</QueryState>
+      <QueryState query={courseQuery} skeleton={<CourseSkeleton />}>
+        {() => <CourseNotFound />}
+      </QueryState>
     </StackScreen>
   );
 }

@@ -11,11 +11,13 @@ import { Sheet } from '../../ui/sheet';
 export function InstructorRow({ instructor }: { instructor: string }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('course.fields.instructor');
   const names = [...new Set(instructor.split(/[,、]/).map((name) => name.trim()))].filter(Boolean);
   const [name = t('course.notSet'), ...otherNames] = names;
 
-  if (otherNames.length === 0) return <ListRow icon={UserIcon} title={title} value={name} />;
+  if (otherNames.length === 0) {
+    return <ListRow icon={UserIcon} title={t('course.fields.instructor')} value={name} />;
+  }
+  const title = t('course.instructors');
   return (
     <>
       <ListRow

@@ -11,7 +11,7 @@ export function RemindersRow({ registration }: { registration: Registration }) {
   const { t, joinParts } = useFormatters();
   const maxInlineCount = useIsNarrow() ? 1 : 2;
   const labels = registration.reminderOffsets.map((offset) =>
-    t(`course.reminders.shortOffset.${offset}`),
+    t(`common.reminderOffsetShort.${offset}`),
   );
   const summary = joinParts(labels) || t('common.none');
   const isInline = labels.length <= maxInlineCount;

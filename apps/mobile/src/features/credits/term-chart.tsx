@@ -72,8 +72,8 @@ function TermBar({ term, total, height, isSelected, onPress }: TermBarProps) {
       style={[styles.column, isSelected && styles.selectedColumn]}
     >
       <Text
-        variant="secondary"
-        weight="heavy"
+        variant="caption"
+        weight="bold"
         color={total.credits > 0 ? 'text' : 'textSecondary'}
         maxScale={MAX_TEXT_SCALE}
         isTabular

@@ -11,12 +11,14 @@ import { Button } from '../../ui/button';
 import { QueryState } from '../../ui/query-state';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { StackScreen } from '../../ui/stack-screen';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { AddExamsFooter } from './add-exams-footer';
 import { TermExams } from './term-exams';
 import { useExamSelection } from './use-exam-selection';
 
 export function ExamsScreen() {
   const { t, formatTerm } = useFormatters();
+  const isNarrow = useIsNarrow();
   const context = useAppContext();
   const { academicYear, term } = useSelectedTerm();
   const [module, setModule] = useState(getExamModule(term));
@@ -32,7 +34,7 @@ export function ExamsScreen() {
 
   return (
     <StackScreen
-      title={t('exams.title')}
+      title={t(isNarrow ? 'exams.shortTitle' : 'exams.title')}
       action={
         canSelect && (
           <Button

@@ -29,8 +29,10 @@ export function TermExams({ sources, module, listings, selection }: TermExamsPro
   const { academicYear, fetchedAt } = sources;
   const courses = listCoursesWithoutExam(sources, module);
   const term = formatTerm(module);
+  const isDownloaded = fetchedAt !== null;
+  const hasExams = listings.length > 0;
 
-  if (listings.length === 0 && !hasCoursesInModule(sources, module)) {
+  if (!hasExams && !hasCoursesInModule(sources, module)) {
     return (
       <EmptyState
         icon={BookOpenIcon}
@@ -49,8 +51,8 @@ export function TermExams({ sources, module, listings, selection }: TermExamsPro
   return (
     <>
       <DownloadStatus academicYear={academicYear} fetchedAt={fetchedAt} />
-      {listings.length > 0 && <ExamSection listings={listings} selection={selection} />}
-      {listings.length === 0 && fetchedAt !== null && (
+      {hasExams && <ExamSection listings={listings} selection={selection} />}
+      {isDownloaded && !hasExams && (
         <EmptyState
           isCompact
           icon={CalendarSearchIcon}
@@ -60,7 +62,7 @@ export function TermExams({ sources, module, listings, selection }: TermExamsPro
       )}
       {courses.length > 0 && (
         <CoursesWithoutExam
-          title={t(fetchedAt === null ? 'exams.lastClasses' : 'exams.withoutExam')}
+          title={t(isDownloaded && hasExams ? 'exams.withoutExam' : 'exams.lastClasses')}
           courses={courses}
         />
       )}

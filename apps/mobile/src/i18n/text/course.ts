@@ -33,6 +33,7 @@ export const courseText = defineText({
       fall_C: 'Fall\nC',
       spring_break: 'Spr.\nbreak',
     },
+    instructors: 'Instructors',
     moreInstructors: '{{name}} and {{otherCount}} more',
     room: {
       add: 'Add room',
@@ -43,7 +44,7 @@ export const courseText = defineText({
     },
     memo: { add: 'Add a memo', placeholder: 'Textbook, grading, what to bring' },
     changed: {
-      title: 'The catalog changed this course',
+      title: 'Course details have changed',
       before: 'Before: {{value}}',
       after: 'Now: {{value}}',
       acknowledge: 'Got it',
@@ -51,7 +52,7 @@ export const courseText = defineText({
     },
     unlisted: {
       title: 'No longer in the catalog',
-      message: 'It stays in your timetable. Check TWINS to see if it still runs.',
+      message: 'It stays in your timetable.\nCheck TWINS to see if it still runs.',
     },
     assignments: { title: 'Assignments', add: 'Add assignment', completedCount: '{{count}} done' },
     attendance: {
@@ -79,21 +80,12 @@ export const courseText = defineText({
     },
     reminders: {
       beforeEachClass: 'Before each class',
-      shortOffset: {
-        '5': '5 min',
-        '10': '10 min',
-        '15': '15 min',
-        '30': '30 min',
-        '60': '1 hour',
-        '180': '3 hours',
-        '1440': '1 day',
-      },
       next: 'Next reminders',
       classAt: 'Class: {{dateTime}}',
-      offHint: 'Choose when to be reminded. Holidays and canceled classes are skipped.',
+      offHint: 'Choose when to be reminded.\nHolidays and canceled classes are skipped.',
       noUpcomingClass: 'This course has no upcoming class to remind you of.',
       exactAlarmsTitle: 'Reminders may arrive late',
-      exactAlarmsMessage: 'Allow alarms to get them on the minute.',
+      exactAlarmsMessage: 'Allow alarms for exact timing.',
       allow: 'Allow',
     },
     editor: {
@@ -149,6 +141,7 @@ export const courseText = defineText({
       fall_C: '秋C',
       spring_break: '春休み',
     },
+    instructors: '担当',
     moreInstructors: '{{name}} ほか{{otherCount}}名',
     room: {
       add: '入力する',
@@ -194,21 +187,12 @@ export const courseText = defineText({
     },
     reminders: {
       beforeEachClass: '毎回の授業の前に',
-      shortOffset: {
-        '5': '5分前',
-        '10': '10分前',
-        '15': '15分前',
-        '30': '30分前',
-        '60': '1時間前',
-        '180': '3時間前',
-        '1440': '前日',
-      },
       next: '次の通知',
       classAt: '{{dateTime}} の授業',
       offHint: '通知するタイミングを選んでください。\n休日や休講の日には届きません。',
       noUpcomingClass: 'これからの授業日がありません。',
-      exactAlarmsTitle: '時間どおりに通知',
-      exactAlarmsMessage: 'アラームの許可が必要です',
+      exactAlarmsTitle: '通知が遅れることがあります',
+      exactAlarmsMessage: 'アラームを許可してください。',
       allow: '許可',
     },
     editor: {

@@ -31,7 +31,7 @@ export const creditsText = defineText({
     unknown: '未定',
     noTerm: '学期未定',
     byTerm: '学期別',
-    byTermFootnote: '学期をまたぐ授業も、年度では1回と数えます。',
+    byTermFootnote: '学期をまたぐ授業も、\n年度では一度だけ数えます。',
     barLabel: '{{credits}}（{{term}}の単位数）',
     byYear: '年度別',
     allYears: '合計 {{credits}}',

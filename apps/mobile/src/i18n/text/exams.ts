@@ -2,8 +2,8 @@ import { defineText } from '../define-text';
 
 export const examsText = defineText({
   en: {
-    // U+2011 is a hyphen at which a line does not break.
-    title: 'Exam quick\u2011check',
+    title: 'Exam quick-check',
+    shortTitle: 'Exams',
     term: 'Term',
     selectAll: 'Select all',
     deselectAll: 'Deselect',
@@ -58,13 +58,14 @@ export const examsText = defineText({
   },
   ja: {
     title: '試験チェック',
+    shortTitle: '試験',
     term: '学期',
     selectAll: 'すべて選択',
     deselectAll: '選択を解除',
     count_other: '{{count}}件',
     nextToday: '次の試験は今日',
     nextTomorrow: '次の試験は明日',
-    nextInDays: '次の試験まで {{dayCount}}日',
+    nextInDays: '次の試験まであと{{dayCount}}日',
     noneUpcoming: 'この先の試験はありません',
     status: {
       published: '追加済み',

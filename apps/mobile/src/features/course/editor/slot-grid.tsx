@@ -11,7 +11,8 @@ import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
-import { MIN_TOUCH_SIZE, RADII } from '../../../ui/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/tokens';
+import { useIsSmallScreen } from '../../../ui/use-is-narrow';
 
 const PERIODS = [1, 2, 3, 4, 5, 6, 7, 8];
 
@@ -25,6 +26,7 @@ type SlotGridProps = {
 export function SlotGrid({ days, value, findOccupant, onChange }: SlotGridProps) {
   const styles = useStyles();
   const { formatWeekday } = useFormatters();
+  const isSmallScreen = useIsSmallScreen();
 
   function renderCell(slot: Slot) {
     const otherSlots = value.filter((selectedSlot) => !isSameSlot(selectedSlot, slot));
@@ -41,7 +43,7 @@ export function SlotGrid({ days, value, findOccupant, onChange }: SlotGridProps)
   }
 
   return (
-    <View>
+    <View style={isSmallScreen && styles.smallScreenGrid}>
       <View aria-hidden style={styles.row}>
         <View style={styles.period} />
         {days.map((day) => (
@@ -113,8 +115,10 @@ function SlotCell({ slot: { day, period }, isChecked, occupant, onPress }: SlotC
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Extends into the card's padding, so that six cells are 44 points wide on a 320-point screen.
+  smallScreenGrid: { marginHorizontal: -SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  period: { width: 16 },
+  period: { width: 16, alignItems: 'center' },
   day: { flex: 1, alignItems: 'center', paddingBottom: 2 },
   cell: { flex: 1, height: MIN_TOUCH_SIZE, padding: 2 },
   fill: {

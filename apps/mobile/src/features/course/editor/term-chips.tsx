@@ -6,10 +6,18 @@ import { toggleValue } from '../../../shared/toggle-value';
 import { Chip, ChipWrap } from '../../../ui/chip';
 import { FieldError } from '../../../ui/field-error';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 
 const TERM_ROWS: readonly Term[][] = [
   ['spring_A', 'spring_B', 'spring_C'],
   ['fall_A', 'fall_B', 'fall_C'],
+  ['summer_break', 'spring_break'],
+];
+// Three English labels do not fit a narrow row, so each half of the year is a column.
+const NARROW_TERM_ROWS: readonly Term[][] = [
+  ['spring_A', 'fall_A'],
+  ['spring_B', 'fall_B'],
+  ['spring_C', 'fall_C'],
   ['summer_break', 'spring_break'],
 ];
 
@@ -17,13 +25,15 @@ type TermChipsProps = { value: Term[]; error?: string; onChange: (terms: Term[])
 
 export function TermChips({ value, error, onChange }: TermChipsProps) {
   const { formatTerm } = useFormatters();
+  const isNarrow = useIsNarrow();
+  const termRows = isNarrow ? NARROW_TERM_ROWS : TERM_ROWS;
 
   return (
     <View style={styles.rows}>
-      {TERM_ROWS.map((terms) => (
+      {termRows.map((terms) => (
         <ChipWrap key={terms[0]}>
           {terms.map((term) => (
-            <View key={term} style={styles.cell}>
+            <View key={term} style={[styles.cell, isNarrow && styles.halfCell]}>
               <Chip
                 label={formatTerm(term)}
                 isSelected={value.includes(term)}
@@ -39,4 +49,8 @@ export function TermChips({ value, error, onChange }: TermChipsProps) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: SPACING.sm }, cell: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.sm },
+  cell: { flexGrow: 1 },
+  halfCell: { minWidth: '44%' },
+});
