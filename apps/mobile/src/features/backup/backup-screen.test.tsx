@@ -61,7 +61,7 @@ it('shares the classes and deadlines as a calendar file', async () => {
 it('says that an empty term has nothing to export', async () => {
   await openBackupScreen();
 
-  expect(await screen.findByText('Nothing to export for this period')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
 });
 
 it('offers the export for the year when only another term has entries', async () => {
@@ -88,7 +88,7 @@ it('counts the data that a restore would replace', async () => {
   await chooseFile(backup);
 
   const sheet = within(await screen.findByTestId('sheet'));
-  expect(sheet.getByText('Replaced on this phone')).toBeOnTheScreen();
+  expect(sheet.getByText('On this phone now (will be replaced)')).toBeOnTheScreen();
   expect(
     sheet
       .getAllByText(/^\d+$/)

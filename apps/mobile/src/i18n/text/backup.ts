@@ -27,10 +27,10 @@ export const backupText = defineText({
     calendar: {
       title: 'Export to a calendar',
       hint: 'An .ics file for Apple or Google Calendar',
-      range: 'Period to export',
+      range: 'Dates to export',
       export: 'Export calendar',
       deadlinePrefix: 'Due: ',
-      emptyTitle: 'Nothing to export for this period',
+      emptyTitle: 'Nothing to export yet',
       emptyHint: 'Add a course, event or deadline.',
       footnote: 'Follows holidays and substitute days.\nLater changes are not synced.',
     },
@@ -38,7 +38,7 @@ export const backupText = defineText({
       title: 'Restore this backup?',
       message: 'It replaces the data on this phone.\nThis can’t be undone.',
       savedAt: 'Saved {{date}}, {{year}} at {{time}}',
-      currentData: 'Replaced on this phone',
+      currentData: 'On this phone now (will be replaced)',
       currentDataHint: 'To keep it, cancel and save a backup first.',
       restore: 'Restore',
     },
@@ -57,7 +57,7 @@ export const backupText = defineText({
     error: {
       damaged: {
         title: 'This backup is damaged',
-        message: 'Nothing was changed. Copy the file again or choose another backup.',
+        message: 'Nothing was changed.\nCopy the file again or choose another.',
       },
       not_backup: {
         title: 'This file isn’t a backup',
@@ -102,21 +102,21 @@ export const backupText = defineText({
       checking: 'ファイルを確認中…',
     },
     calendar: {
-      title: 'カレンダー出力',
-      hint: 'Apple・Google 対応の .ics',
+      title: 'カレンダーの書き出し',
+      hint: 'Apple・Google 対応の .ics 形式',
       range: '書き出す期間',
       export: '書き出す',
       deadlinePrefix: '締め切り: ',
       emptyTitle: '予定がありません',
       emptyHint: '授業や予定を追加しましょう。',
-      footnote: '休業日・振替授業日に対応。\n自動では更新されません。',
+      footnote: '休業日と振替授業日を反映します。\n自動では更新されません。',
     },
     confirm: {
       title: '復元しますか？',
       message: 'この端末のデータを置き換えます。\n元には戻せません。',
       savedAt: '{{year}}年{{date}} {{time}} に保存',
       currentData: '置き換わる今のデータ',
-      currentDataHint: '残すには、先にバックアップを保存します。',
+      currentDataHint: '残すには、先にバックアップしてください。',
       restore: '復元する',
     },
     restoring: {

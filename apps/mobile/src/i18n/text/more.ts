@@ -28,7 +28,7 @@ export const moreText = defineText({
   ja: {
     title: 'その他',
     questPoints: 'クエストポイント',
-    nextQuest: '次は: {{title}}',
+    nextQuest: '次は「{{title}}」',
     viewQuests: 'クエストを見る',
     exams: '試験チェック',
     examsHint: '日程をまとめて確認',
@@ -44,7 +44,7 @@ export const moreText = defineText({
       linkedBadge: '連携中',
       problemBadge: '要確認',
     },
-    backupHint: '機種変更・カレンダー出力',
+    backupHint: 'バックアップ・カレンダー',
     settings: '設定',
     settingsHint: '通知・言語・テーマ',
   },

@@ -4,7 +4,7 @@ export const questsText = defineText({
   en: {
     title: 'Quests',
     yourPoints: 'Your points',
-    completedCount: '{{completedCount}} of {{totalCount}} quests completed',
+    completedCount: '{{completedCount}} of {{totalCount}} completed',
     noQuestsYet: 'Complete quests to earn points',
     inProgress: 'In progress',
     completed: 'Completed',
