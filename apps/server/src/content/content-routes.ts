@@ -23,8 +23,8 @@ import { formatCursor, resolveRevision } from './revision-history.ts';
 
 const MAX_AGE_SEC = 20;
 const LARGE_BODY_BYTES = 100_000;
-// Allows up to 500 catalogs a second, which exceeds a 1 Gbit/s link.
-const LARGE_BODY_INTERVAL_MS = 2;
+// Allows up to 250 catalogs a second, which exceeds a 1 Gbit/s link.
+const LARGE_BODY_INTERVAL_MS = 4;
 
 const AcademicYearSchema = Type.Integer({ minimum: 2000, maximum: 2100 });
 const UpdatedSinceSchema = Type.Optional(

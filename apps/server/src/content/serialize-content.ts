@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { ContentResponse } from '@campus/domain/api/content';
 
-const BATCH_ITEM_COUNT = 100;
+const BATCH_ITEM_COUNT = 50;
 
 /** Returns the JSON of `response`. Yields between batches, so that other requests are not delayed. */
 export async function serializeContent({
