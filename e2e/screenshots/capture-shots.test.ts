@@ -41,7 +41,7 @@ test('reports a key that has no translation', async ({ listProblems }) => {
   });
 
   expect(problems).toEqual([
-    'Console error: Missing translation: key "common.reminderOffset.7", language "en".',
+    'Console error: Missing translation: key "common.reminderOffsetShort.7", language "en".',
   ]);
 });
 
