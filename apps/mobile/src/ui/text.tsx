@@ -49,6 +49,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={scaleLimit}
+      // React Native's default leaves a single word or character alone on the last line.
+      lineBreakStrategyIOS="standard"
       style={[
         {
           color: resolveColor(theme, color),
