@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 
 import { readBackup } from '@campus/mobile/src/data/backup/read-backup';
+import { readCodeFile } from '@campus/mobile/src/data/imports/read-code-file';
 import { readRoomFile } from '@campus/mobile/src/data/imports/read-room-file';
 import { createManabaClient } from '@campus/mobile/src/data/lms/manaba/manaba-client';
 import { buildPickedFile } from '@campus/mobile/test/picked-file-builder';
@@ -37,6 +38,20 @@ it('refuses a manaba page that never ends', async () => {
   const result = await client.fetchAssignments(SAMPLE_CREDENTIALS);
 
   expect(result).toEqual({ kind: 'error', reason: 'page_too_large' });
+});
+
+it('refuses an API response that never ends', async () => {
+  const { apiClient } = await startStubServer(sendEndlessBody);
+
+  const result = await apiClient.getJson({ path: '/', isValidBody: Array.isArray });
+
+  expect(result).toEqual({ kind: 'invalid_body', reason: 'too_large' });
+});
+
+it('refuses a TWINS file of 200 MB', async () => {
+  const file = buildPickedFile(Buffer.alloc(OVERSIZED_BYTE_COUNT, '"GB40601"\n'));
+
+  expect(await readCodeFile(file)).toEqual({ kind: 'too_large' });
 });
 
 it('refuses a room file that inflates to 200 MB', async () => {
